@@ -1,0 +1,35 @@
+import type {
+  InferContractRouterInputs,
+  InferContractRouterOutputs,
+} from "@orpc/contract";
+import { z } from "zod";
+
+import { authContract, companyContract } from "./accounts";
+import { auctionContract } from "./auctions";
+import { defineRoute } from "./base";
+import { consignerContract } from "./consigners";
+import { describingContract } from "./describing";
+import { exportContract } from "./exports";
+import { lotContract } from "./lots";
+import { photoContract } from "./photos";
+import { syncContract } from "./sync";
+
+/** The outbox replays a change by calling `contract[entity][operation]`. */
+export const contract = {
+  checkHealth: defineRoute("GET", "/health", {
+    permission: "public",
+    summary: "Check that the server and its database are ready",
+  }).output(z.object({ status: z.literal("ok") })),
+  auction: auctionContract,
+  auth: authContract,
+  company: companyContract,
+  consigner: consignerContract,
+  describing: describingContract,
+  export: exportContract,
+  lot: lotContract,
+  photo: photoContract,
+  sync: syncContract,
+};
+
+export type ApiInputs = InferContractRouterInputs<typeof contract>;
+export type ApiOutputs = InferContractRouterOutputs<typeof contract>;

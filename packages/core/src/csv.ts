@@ -1,0 +1,13 @@
+import Papa from "papaparse";
+
+/**
+ * Matches a cell that a spreadsheet would evaluate. A leading "+" or "-" is
+ * harmless when the cell has no function call, DDE link or sheet reference.
+ */
+const FORMULA_CELL =
+  /^\s*[=@]|^\s*[+-][\s\S]*[(|!]|^\s*[+-](?!\s+[a-z])|^[\t\r]/i;
+
+/** Serializes `rows` as RFC 4180 CSV in which no cell is a formula. */
+export function formatCsv(rows: readonly (string | number | null)[][]): string {
+  return `${Papa.unparse([...rows], { escapeFormulae: FORMULA_CELL })}\r\n`;
+}

@@ -1,0 +1,55 @@
+import { z } from "zod";
+
+import { imageReferenceSchema } from "../media";
+import { createTextSchema } from "../text";
+import { idSchema, syncedRowSchema } from "./base";
+import { aiInstructionsSchema } from "./company";
+
+/** The statuses that a user sets; "merged" results only from a merge. */
+export const EDITABLE_AUCTION_STATUSES = ["draft", "live", "closed"] as const;
+export const AUCTION_STATUSES = [
+  ...EDITABLE_AUCTION_STATUSES,
+  "merged",
+] as const;
+export type AuctionStatus = (typeof AUCTION_STATUSES)[number];
+
+const SALE_DATE_MESSAGE = "Enter the sale date as year-month-day";
+
+export const auctionFieldsSchema = z.object({
+  title: createTextSchema("The title", 120).trim().min(1, "Enter a title"),
+  description: createTextSchema("The description", 5000),
+  saleDate: z.iso
+    .date(SALE_DATE_MESSAGE)
+    .regex(/^[12]/, SALE_DATE_MESSAGE)
+    .nullable(),
+  status: z.enum(EDITABLE_AUCTION_STATUSES),
+  aiInstructions: aiInstructionsSchema,
+  assignedMemberIds: z.array(idSchema).max(500),
+});
+export type AuctionFields = z.infer<typeof auctionFieldsSchema>;
+
+export const auctionSchema = syncedRowSchema.extend({
+  ...auctionFieldsSchema.shape,
+  companyId: z.string(),
+  status: z.enum(AUCTION_STATUSES),
+  source: z.enum(["manual", "hibid", "liveauctioneers"]),
+  externalId: z.string().nullable(),
+  nextLotNumber: z.int(),
+  lotCount: z.int(),
+  coverPhotos: z.array(imageReferenceSchema),
+  createdAt: z.string(),
+});
+export type Auction = z.infer<typeof auctionSchema>;
+
+export const AUCTION_DEFAULTS = {
+  description: "",
+  saleDate: null,
+  status: "draft",
+  aiInstructions: "",
+  assignedMemberIds: [],
+  source: "manual",
+  externalId: null,
+  nextLotNumber: 1,
+  lotCount: 0,
+  coverPhotos: [],
+} satisfies Partial<Auction>;

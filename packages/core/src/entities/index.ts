@@ -1,0 +1,64 @@
+import { z } from "zod";
+
+import { AUCTION_DEFAULTS, auctionSchema } from "./auction";
+import { companySchema } from "./company";
+import { CONSIGNER_DEFAULTS, consignerSchema } from "./consigner";
+import { LOT_DEFAULTS, lotSchema } from "./lot";
+import { memberSchema } from "./member";
+import { PHOTO_DEFAULTS, photoSchema } from "./photo";
+
+type EntityDefinition = {
+  schema: z.ZodObject;
+  /** Whether rows are pulled with the company's headers or with an auction. */
+  scope: "company" | "auction";
+  /** Values of the fields that a create omits, on the server and the device. */
+  defaults: object;
+};
+
+/** Every entity that syncs to devices. */
+export const ENTITIES = {
+  company: { schema: companySchema, scope: "company", defaults: {} },
+  member: { schema: memberSchema, scope: "company", defaults: {} },
+  auction: {
+    schema: auctionSchema,
+    scope: "company",
+    defaults: AUCTION_DEFAULTS,
+  },
+  consigner: {
+    schema: consignerSchema,
+    scope: "auction",
+    defaults: CONSIGNER_DEFAULTS,
+  },
+  lot: { schema: lotSchema, scope: "auction", defaults: LOT_DEFAULTS },
+  photo: { schema: photoSchema, scope: "auction", defaults: PHOTO_DEFAULTS },
+} satisfies Record<string, EntityDefinition>;
+
+export type EntityName = keyof typeof ENTITIES;
+export type Row<Name extends EntityName = EntityName> = {
+  [Key in EntityName]: z.infer<(typeof ENTITIES)[Key]["schema"]>;
+}[Name];
+
+export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];
+
+/** A row tagged with its entity, as pulled and as stored on a device. */
+export type EntityRecord = { entity: EntityName; row: Row };
+
+const recordSchemas = ENTITY_NAMES.map(entity =>
+  z.object({ entity: z.literal(entity), row: ENTITIES[entity].schema }),
+);
+type RecordSchema = (typeof recordSchemas)[number];
+
+export const entityRecordSchema = z.discriminatedUnion(
+  "entity",
+  recordSchemas as [RecordSchema, ...RecordSchema[]],
+);
+
+/** The scope of the company's headers. Every other scope is an auction id. */
+export const COMPANY_SCOPE = "company";
+
+export function getRecordScope({ entity, row }: EntityRecord): string {
+  const auctionId = "auctionId" in row ? row.auctionId : null;
+  return ENTITIES[entity].scope === "auction" && auctionId
+    ? auctionId
+    : COMPANY_SCOPE;
+}

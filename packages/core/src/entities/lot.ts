@@ -1,0 +1,101 @@
+import { z } from "zod";
+
+import { compareLotNumbers, lotNumberSchema } from "../lot-number";
+import { amountSchema } from "../money";
+import { createTextSchema } from "../text";
+import { idSchema, syncedRowSchema } from "./base";
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_DESCRIPTION_LENGTH = 5000;
+
+export const AI_TEXT_FIELDS = ["title", "description"] as const;
+export type AiTextField = (typeof AI_TEXT_FIELDS)[number];
+
+export const catalogTextSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+});
+export type CatalogText = z.infer<typeof catalogTextSchema>;
+
+const QUANTITY_MESSAGE = "Enter a quantity from 1 to 1,000,000";
+
+export const lotFieldsSchema = z.object({
+  lotNumber: lotNumberSchema,
+  title: createTextSchema("The title", MAX_TITLE_LENGTH),
+  description: createTextSchema("The description", MAX_DESCRIPTION_LENGTH),
+  quantity: z
+    .int(QUANTITY_MESSAGE)
+    .min(1, QUANTITY_MESSAGE)
+    .max(1_000_000, QUANTITY_MESSAGE),
+  startingBid: amountSchema.nullable(),
+  estimateLow: amountSchema.nullable(),
+  estimateHigh: amountSchema.nullable(),
+  reserve: amountSchema.nullable(),
+  isPricedPerItem: z.boolean(),
+  barcode: createTextSchema("The barcode", 80).trim().nullable(),
+  barcodeType: z.enum(["upc", "ean", "isbn", "custom"]).nullable(),
+  consignerId: idSchema.nullable(),
+  condition: createTextSchema("The condition", 1000),
+  dimensions: createTextSchema("Dimensions", 200),
+  location: createTextSchema("The location", 200),
+  privateNotes: createTextSchema("Private notes", 5000),
+  saleResult: z.enum(["unsold", "sold", "pending"]).nullable(),
+  hammerPrice: amountSchema.nullable(),
+  isApproved: z.boolean(),
+});
+export type LotFields = z.infer<typeof lotFieldsSchema>;
+
+export const lotSchema = syncedRowSchema.extend({
+  ...lotFieldsSchema.shape,
+  auctionId: z.string(),
+  sortKey: z.int(),
+  /** The provisional number that the lot lost to a colleague's lot. */
+  renumberedFrom: z.string().nullable(),
+  aiStatus: z.enum(["none", "queued", "running", "done", "failed"]),
+  aiError: z.string().nullable(),
+  /** The fields whose current text the model wrote. */
+  aiFields: z.array(z.enum(AI_TEXT_FIELDS)),
+  /** Model output that was withheld so as not to overwrite a person's text. */
+  aiSuggestion: catalogTextSchema.nullable(),
+  /** True if the vision service declared its last output to be sample text. */
+  isAiSample: z.boolean(),
+});
+export type Lot = z.infer<typeof lotSchema>;
+
+export const LOT_DEFAULTS = {
+  title: "",
+  description: "",
+  quantity: 1,
+  startingBid: null,
+  estimateLow: null,
+  estimateHigh: null,
+  reserve: null,
+  isPricedPerItem: false,
+  barcode: null,
+  barcodeType: null,
+  consignerId: null,
+  condition: "",
+  dimensions: "",
+  location: "",
+  privateNotes: "",
+  saleResult: null,
+  hammerPrice: null,
+  isApproved: false,
+  renumberedFrom: null,
+  aiStatus: "none",
+  aiError: null,
+  aiFields: [],
+  aiSuggestion: null,
+  isAiSample: false,
+} satisfies Partial<Lot>;
+
+export function compareLots(
+  left: Pick<Lot, "lotNumber">,
+  right: Pick<Lot, "lotNumber">,
+): number {
+  return compareLotNumbers(left.lotNumber, right.lotNumber);
+}
+
+export function isDescriptionPending(lot: Lot): boolean {
+  return lot.aiStatus === "queued" || lot.aiStatus === "running";
+}

@@ -1,0 +1,55 @@
+import { z } from "zod";
+
+import { cropSchema, rotationSchema } from "../photo-geometry";
+import { idSchema, syncedRowSchema } from "./base";
+
+export const MAX_PHOTOS_PER_LOT = 24;
+
+export const photoFieldsSchema = z.object({
+  lotId: idSchema,
+  /** Fractional order within the lot, so that a move writes one row. */
+  sortKey: z.number(),
+  rotation: rotationSchema,
+  crop: cropSchema.nullable(),
+});
+
+export const photoSchema = syncedRowSchema.extend({
+  ...photoFieldsSchema.shape,
+  auctionId: z.string(),
+  /** One-based index in the lot, which the server derives from `sortKey`. */
+  position: z.int(),
+  storageKey: z.string().nullable(),
+  /** Upright size of the master; 0 until some decoder has read the file. */
+  width: z.int(),
+  height: z.int(),
+  uploadState: z.enum(["pending", "uploading", "uploaded", "failed"]),
+  capturedAt: z.string(),
+});
+export type Photo = z.infer<typeof photoSchema>;
+
+export const PHOTO_DEFAULTS = {
+  position: 0,
+  rotation: 0,
+  crop: null,
+  storageKey: null,
+  width: 0,
+  height: 0,
+  uploadState: "pending",
+} satisfies Partial<Photo>;
+
+export function comparePhotos(left: Photo, right: Photo): number {
+  return (
+    left.sortKey - right.sortKey ||
+    Date.parse(left.capturedAt) - Date.parse(right.capturedAt) ||
+    left.id.localeCompare(right.id)
+  );
+}
+
+/** Returns the `sortKey` that appends a photo to `lotPhotos`. */
+export function getAppendSortKey(lotPhotos: readonly Photo[]): number {
+  return Math.max(0, ...lotPhotos.map(photo => photo.sortKey)) + 1;
+}
+
+export function formatPhotoLimitMessage(lotNumber: string): string {
+  return `Lot ${lotNumber} already has ${MAX_PHOTOS_PER_LOT} photos`;
+}
