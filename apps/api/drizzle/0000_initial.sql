@@ -1,0 +1,183 @@
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"company_id" uuid GENERATED ALWAYS AS (id) STORED NOT NULL,
+	"name" text NOT NULL,
+	"currency" text DEFAULT 'USD' NOT NULL,
+	"ai_instructions" text DEFAULT '' NOT NULL,
+	"version_counter" bigint NOT NULL,
+	"sync_epoch" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"invited_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "members_role_check" CHECK ("members"."role" in ('admin', 'cataloger', 'photographer'))
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"signing_secret" text NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "auctions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"sale_date" date,
+	"status" text NOT NULL,
+	"ai_instructions" text NOT NULL,
+	"assigned_member_ids" uuid[] NOT NULL,
+	"source" text NOT NULL,
+	"external_id" text,
+	"next_lot_number" integer NOT NULL,
+	"lot_count" integer NOT NULL,
+	"cover_photos" jsonb NOT NULL,
+	CONSTRAINT "auctions_status_check" CHECK ("auctions"."status" in ('draft', 'live', 'closed', 'merged'))
+);
+--> statement-breakpoint
+CREATE TABLE "consigners" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"auction_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"note" text NOT NULL,
+	"commission_pct" numeric(5, 2),
+	CONSTRAINT "consigners_commission_check" CHECK ("consigners"."commission_pct" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "lots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"auction_id" uuid NOT NULL,
+	"lot_number" text NOT NULL,
+	"sort_key" bigint NOT NULL,
+	"renumbered_from" text,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"starting_bid" numeric(12, 2),
+	"estimate_low" numeric(12, 2),
+	"estimate_high" numeric(12, 2),
+	"reserve" numeric(12, 2),
+	"is_priced_per_item" boolean NOT NULL,
+	"barcode" text,
+	"barcode_type" text,
+	"consigner_id" uuid,
+	"condition" text NOT NULL,
+	"dimensions" text NOT NULL,
+	"location" text NOT NULL,
+	"private_notes" text NOT NULL,
+	"sale_result" text,
+	"hammer_price" numeric(12, 2),
+	"is_approved" boolean NOT NULL,
+	"ai_status" text NOT NULL,
+	"ai_error" text,
+	"ai_fields" text[] NOT NULL,
+	"ai_suggestion" jsonb,
+	"is_ai_sample" boolean NOT NULL,
+	CONSTRAINT "lots_quantity_check" CHECK ("lots"."quantity" >= 1),
+	CONSTRAINT "lots_estimate_check" CHECK ("lots"."estimate_low" <= "lots"."estimate_high")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"auction_id" uuid NOT NULL,
+	"lot_id" uuid NOT NULL,
+	"sort_key" double precision NOT NULL,
+	"position" integer NOT NULL,
+	"storage_key" uuid,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"rotation" integer NOT NULL,
+	"crop" jsonb,
+	"upload_state" text NOT NULL,
+	"captured_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "photos_rotation_check" CHECK ("photos"."rotation" in (0, 90, 180, 270))
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"member_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"result" jsonb,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "receipts_member_id_key_pk" PRIMARY KEY("member_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auctions" ADD CONSTRAINT "auctions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consigners" ADD CONSTRAINT "consigners_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consigners" ADD CONSTRAINT "consigners_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lots" ADD CONSTRAINT "lots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lots" ADD CONSTRAINT "lots_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lots" ADD CONSTRAINT "lots_consigner_id_consigners_id_fk" FOREIGN KEY ("consigner_id") REFERENCES "public"."consigners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "members_pull_index" ON "members" USING btree ("company_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_active_user_unique" ON "members" USING btree ("user_id") WHERE "members"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "auctions_pull_index" ON "auctions" USING btree ("company_id","version");--> statement-breakpoint
+CREATE INDEX "consigners_pull_index" ON "consigners" USING btree ("auction_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "consigners_code_unique" ON "consigners" USING btree ("auction_id","code") WHERE "consigners"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "lots_pull_index" ON "lots" USING btree ("auction_id","version");--> statement-breakpoint
+CREATE INDEX "lots_consigner_index" ON "lots" USING btree ("consigner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "lots_number_unique" ON "lots" USING btree ("auction_id","lot_number") WHERE "lots"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "lots_sale_order_index" ON "lots" USING btree ("auction_id","sort_key","lot_number") WHERE "lots"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "photos_pull_index" ON "photos" USING btree ("auction_id","version");--> statement-breakpoint
+CREATE INDEX "photos_lot_index" ON "photos" USING btree ("lot_id");

@@ -1,0 +1,76 @@
+import { and, eq } from "drizzle-orm";
+
+import { createApiError } from "@lotwright/core/errors";
+import { publishEvent } from "@/api/realtime/event-bus";
+
+import { refreshAuctionSummaries } from "./auction-summary";
+import { type Author, CompanyWriter } from "./company-writer";
+import type { Database } from "./connection";
+import { companies } from "./schema/accounts";
+import { receipts } from "./schema/receipts";
+
+export type WriteOperation<Result> = (writer: CompanyWriter) => Promise<Result>;
+
+/**
+ * The one write path for synced rows. `operation` runs under the company's row
+ * lock, so versions commit in order and can serve as pull cursors. Keep slow
+ * work (images, models, mail) outside it.
+ */
+export function runWrite<Result>(
+  database: Database,
+  author: Author,
+  operation: WriteOperation<Result>,
+): Promise<Result> {
+  const companyFilter = eq(companies.id, author.companyId);
+
+  return database.transaction(async transaction => {
+    const [company] = await transaction
+      .select({ versionCounter: companies.versionCounter })
+      .from(companies)
+      .where(companyFilter)
+      .for("no key update");
+    if (!company) throw createApiError("NOT_FOUND");
+
+    const writer = new CompanyWriter(
+      transaction,
+      author,
+      company.versionCounter,
+    );
+    const result = await operation(writer);
+    if (writer.writes.length === 0) return result;
+
+    await refreshAuctionSummaries(writer);
+    await transaction
+      .update(companies)
+      .set({ versionCounter: writer.versionCounter })
+      .where(companyFilter);
+    const scopes = [...new Set(writer.writes.flatMap(write => write.scopes))];
+    await publishEvent(transaction, author.companyId, {
+      type: "entity.changed",
+      scopes: scopes.length <= MAX_NOTIFIED_SCOPES ? scopes : null,
+    });
+    return result;
+  });
+}
+
+// Keeps the event under NOTIFY's payload limit of 8,000 bytes.
+const MAX_NOTIFIED_SCOPES = 100;
+
+/** Wraps `operation` so that a repeat of `key` returns the first result. */
+export function makeIdempotent<Result>(
+  memberId: string,
+  key: string,
+  operation: WriteOperation<Result>,
+): WriteOperation<Result> {
+  return async writer => {
+    const [receipt] = await writer.database
+      .select()
+      .from(receipts)
+      .where(and(eq(receipts.memberId, memberId), eq(receipts.key, key)));
+    if (receipt) return receipt.result as Result;
+
+    const result = await operation(writer);
+    await writer.database.insert(receipts).values({ memberId, key, result });
+    return result;
+  };
+}

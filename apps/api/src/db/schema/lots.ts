@@ -1,0 +1,75 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import type {
+  AiTextField,
+  CatalogText,
+  Lot,
+} from "@lotwright/core/entities/lot";
+
+import { auctionRowColumns } from "./auctions";
+import { consigners } from "./consigners";
+
+const MONEY = { precision: 12, scale: 2 };
+
+export const lots = pgTable(
+  "lots",
+  {
+    ...auctionRowColumns,
+    lotNumber: text().notNull(),
+    sortKey: bigint({ mode: "number" }).notNull(),
+    renumberedFrom: text(),
+    title: text().notNull(),
+    description: text().notNull(),
+    quantity: integer().notNull(),
+    startingBid: numeric(MONEY),
+    estimateLow: numeric(MONEY),
+    estimateHigh: numeric(MONEY),
+    reserve: numeric(MONEY),
+    isPricedPerItem: boolean().notNull(),
+    barcode: text(),
+    barcodeType: text().$type<Lot["barcodeType"]>(),
+    consignerId: uuid().references(() => consigners.id, {
+      onDelete: "set null",
+    }),
+    condition: text().notNull(),
+    dimensions: text().notNull(),
+    location: text().notNull(),
+    privateNotes: text().notNull(),
+    saleResult: text().$type<Lot["saleResult"]>(),
+    hammerPrice: numeric(MONEY),
+    isApproved: boolean().notNull(),
+    aiStatus: text().$type<Lot["aiStatus"]>().notNull(),
+    aiError: text(),
+    aiFields: text().array().$type<AiTextField[]>().notNull(),
+    aiSuggestion: jsonb().$type<CatalogText>(),
+    isAiSample: boolean().notNull(),
+  },
+  table => [
+    index("lots_pull_index").on(table.auctionId, table.version),
+    index("lots_consigner_index").on(table.consignerId),
+    uniqueIndex("lots_number_unique")
+      .on(table.auctionId, table.lotNumber)
+      .where(sql`${table.deletedAt} is null`),
+    index("lots_sale_order_index")
+      .on(table.auctionId, table.sortKey, table.lotNumber)
+      .where(sql`${table.deletedAt} is null`),
+    check("lots_quantity_check", sql`${table.quantity} >= 1`),
+    check(
+      "lots_estimate_check",
+      sql`${table.estimateLow} <= ${table.estimateHigh}`,
+    ),
+  ],
+);

@@ -1,0 +1,42 @@
+import { sql } from "drizzle-orm";
+import {
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import type { Photo } from "@lotwright/core/entities/photo";
+import type { Crop, Rotation } from "@lotwright/core/photo-geometry";
+
+import { auctionRowColumns } from "./auctions";
+import { isoTimestamp } from "./columns";
+import { lots } from "./lots";
+
+export const photos = pgTable(
+  "photos",
+  {
+    ...auctionRowColumns,
+    lotId: uuid()
+      .notNull()
+      .references(() => lots.id, { onDelete: "cascade" }),
+    sortKey: doublePrecision().notNull(),
+    position: integer().notNull(),
+    storageKey: uuid(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    rotation: integer().$type<Rotation>().notNull(),
+    crop: jsonb().$type<Crop>(),
+    uploadState: text().$type<Photo["uploadState"]>().notNull(),
+    capturedAt: isoTimestamp().notNull(),
+  },
+  table => [
+    index("photos_pull_index").on(table.auctionId, table.version),
+    index("photos_lot_index").on(table.lotId),
+    check("photos_rotation_check", sql`${table.rotation} in (0, 90, 180, 270)`),
+  ],
+);

@@ -1,0 +1,70 @@
+import { randomUUID } from "node:crypto";
+
+import { and, eq } from "drizzle-orm";
+
+import type { ApiInputs } from "@lotwright/core/contract";
+import type { Session } from "@lotwright/core/contract/accounts";
+import { createApiError } from "@lotwright/core/errors";
+import type { Database } from "@/api/db/connection";
+import { runWrite } from "@/api/db/run-write";
+import { companies, members, users } from "@/api/db/schema/accounts";
+
+import { hashPassword, verifyPassword } from "./passwords";
+import { createSession } from "./sessions";
+
+export async function registerCompany(
+  database: Database,
+  { name, companyName, email, password }: ApiInputs["auth"]["signup"],
+): Promise<Session> {
+  const passwordHash = await hashPassword(password);
+  const userId = randomUUID();
+  const companyId = randomUUID();
+
+  return database.transaction(async transaction => {
+    await transaction.insert(users).values({ id: userId, email, passwordHash });
+    await transaction.insert(companies).values({
+      id: companyId,
+      name: companyName,
+      version: 1,
+      versionCounter: 1,
+    });
+    const member = await runWrite(
+      transaction,
+      { companyId, memberId: null },
+      writer =>
+        writer.insertRow("member", {
+          userId,
+          email,
+          name,
+          role: "admin",
+          status: "active",
+        }),
+    );
+    return createSession(transaction, member);
+  });
+}
+
+export async function authenticateUser(
+  database: Database,
+  { email, password }: ApiInputs["auth"]["login"],
+): Promise<Session> {
+  const [account] = await database
+    .select({ passwordHash: users.passwordHash, member: members })
+    .from(users)
+    .innerJoin(
+      members,
+      and(eq(members.userId, users.id), eq(members.status, "active")),
+    )
+    .where(eq(users.email, email));
+
+  const isPasswordCorrect = await verifyPassword(
+    password,
+    account?.passwordHash,
+  );
+  if (!account || !isPasswordCorrect)
+    throw createApiError(
+      "UNAUTHORIZED",
+      "That email and password do not match",
+    );
+  return createSession(database, account.member);
+}

@@ -1,0 +1,60 @@
+import { listConflicts } from "@/api/db/conflicts";
+import { paginateItems } from "@/api/http/pagination";
+import { memberProcedures } from "@/api/procedures";
+
+import { getWritableAuction } from "./writable-auction";
+
+const procedures = memberProcedures.auction;
+
+export const auctionRouter = {
+  list: procedures.list.handler(async ({ context, input }) => {
+    const auctions = await context.reader.listRows("auction");
+    auctions.sort((left, right) =>
+      right.createdAt.localeCompare(left.createdAt),
+    );
+    return paginateItems(auctions, input.cursor);
+  }),
+
+  get: procedures.get.handler(({ context, input }) =>
+    context.reader.getRow("auction", input.id),
+  ),
+
+  create: procedures.create.handler(({ context, input }) =>
+    context.runWrite(writer => writer.insertRow("auction", input)),
+  ),
+
+  update: procedures.update.handler(
+    ({ context, input: { id, baseVersion, ...patch } }) =>
+      context.runWrite(async writer => {
+        const auction = await getWritableAuction(writer, id);
+        const conflicts = await listConflicts(
+          writer,
+          auction,
+          patch,
+          baseVersion,
+        );
+        return {
+          ...(await writer.updateRow("auction", auction, patch)),
+          conflicts,
+        };
+      }),
+  ),
+
+  delete: procedures.delete.handler(({ context, input }) =>
+    context.runWrite(async writer => {
+      const auction = await writer.getRow("auction", input.id, {
+        includeDeleted: true,
+      });
+      return writer.deleteRow("auction", auction);
+    }),
+  ),
+
+  restore: procedures.restore.handler(({ context, input }) =>
+    context.runWrite(async writer => {
+      const auction = await writer.getRow("auction", input.id, {
+        includeDeleted: true,
+      });
+      return writer.updateRow("auction", auction, { deletedAt: null });
+    }),
+  ),
+};

@@ -1,0 +1,17 @@
+import { lt, sql } from "drizzle-orm";
+
+import { rateLimits } from "@/api/db/schema/accounts";
+import { receipts } from "@/api/db/schema/receipts";
+import type { Job } from "@/api/jobs/job";
+
+/** Deletes old idempotency receipts and expired rate-limit counters. */
+export const pruneRecordsJob: Job<unknown> = {
+  name: "prune_records",
+  schedule: "15 3 * * *",
+  async run({ database }) {
+    await database
+      .delete(receipts)
+      .where(lt(receipts.createdAt, sql`now() - interval '90 days'`));
+    await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+  },
+};

@@ -1,0 +1,28 @@
+import { serveStatic } from "@hono/node-server/serve-static";
+import { Hono } from "hono";
+
+/** Expo puts a content hash in the name of every file under these paths. */
+const HASHED_ASSET_PATH = /^\/(_expo|assets)\//;
+
+/** Serves the exported web app, and index.html for every screen's URL. */
+export function createWebApp(webDirectory: string): Hono {
+  const app = new Hono();
+  const serveIndex = serveStatic({ root: webDirectory, path: "index.html" });
+
+  app.get("*", async (honoContext, next) => {
+    await next();
+    const isImmutable =
+      honoContext.res.ok && HASHED_ASSET_PATH.test(honoContext.req.path);
+    honoContext.header(
+      "cache-control",
+      isImmutable ? "public, max-age=31536000, immutable" : "no-cache",
+    );
+  });
+  app.get("*", serveStatic({ root: webDirectory }));
+  app.get("*", (honoContext, next) =>
+    HASHED_ASSET_PATH.test(honoContext.req.path)
+      ? next()
+      : serveIndex(honoContext, next),
+  );
+  return app;
+}

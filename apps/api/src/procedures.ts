@@ -1,0 +1,72 @@
+import { hash } from "node:crypto";
+
+import { implement } from "@orpc/server";
+import type { ResponseHeadersPluginContext } from "@orpc/server/plugins";
+
+import { contract } from "@lotwright/core/contract";
+import { createApiError } from "@lotwright/core/errors";
+import { hasPermission, redactResponse } from "@lotwright/core/permissions";
+
+import { CompanyReader } from "./db/company-reader";
+import { makeIdempotent, runWrite, type WriteOperation } from "./db/run-write";
+import { type Actor, findActorByRequest } from "./domains/accounts/sessions";
+import type { ServerContext } from "./server-context";
+
+export type RequestContext = ServerContext &
+  ResponseHeadersPluginContext & { request: Request; clientAddress: string };
+
+export type MemberContext = RequestContext & {
+  actor: Actor;
+  reader: CompanyReader;
+  /** Runs the request's one write as `actor`, honoring its Idempotency-Key. */
+  runWrite<Result>(operation: WriteOperation<Result>): Promise<Result>;
+};
+
+/** Binds the Idempotency-Key to the route, so that it cannot replay another route's result. */
+function getReceiptKey({ method, url, headers }: Request): string | null {
+  const idempotencyKey = headers.get("idempotency-key");
+  return (
+    idempotencyKey &&
+    hash("sha256", `${method} ${new URL(url).pathname} ${idempotencyKey}`)
+  );
+}
+
+function createMemberContext(
+  context: RequestContext,
+  actor: Actor,
+): MemberContext {
+  const receiptKey = getReceiptKey(context.request);
+  return {
+    ...context,
+    actor,
+    reader: new CompanyReader(context.database, actor.companyId),
+    runWrite: operation =>
+      runWrite(
+        context.database,
+        actor,
+        receiptKey
+          ? makeIdempotent(actor.memberId, receiptKey, operation)
+          : operation,
+      ),
+  };
+}
+
+export const publicProcedures = implement(contract).$context<RequestContext>();
+
+/**
+ * Requires an active member with the route's permission, scopes data access to
+ * their company, and redacts from the response what their role may not read.
+ */
+export const memberProcedures = publicProcedures.use(
+  async ({ context, procedure, next }) => {
+    const actor = await findActorByRequest(context.database, context.request);
+    if (!actor) throw createApiError("UNAUTHORIZED");
+
+    const { permission } = procedure["~orpc"].meta;
+    if (permission === "public" || !hasPermission(actor.role, permission))
+      throw createApiError("FORBIDDEN");
+
+    const result = await next({ context: createMemberContext(context, actor) });
+    return { ...result, output: redactResponse(actor.role, result.output) };
+  },
+);

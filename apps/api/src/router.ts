@@ -1,0 +1,27 @@
+import { sql } from "drizzle-orm";
+
+import { authRouter, companyRouter } from "./domains/accounts/router";
+import { auctionRouter } from "./domains/auctions/router";
+import { consignerRouter } from "./domains/consigners/router";
+import { describingRouter } from "./domains/describing/router";
+import { exportRouter } from "./domains/exports/router";
+import { lotRouter } from "./domains/lots/router";
+import { photoRouter } from "./domains/photos/router";
+import { syncRouter } from "./domains/sync/router";
+import { publicProcedures } from "./procedures";
+
+export const router = publicProcedures.router({
+  checkHealth: publicProcedures.checkHealth.handler(async ({ context }) => {
+    await context.database.execute(sql`select 1`);
+    return { status: "ok" };
+  }),
+  auction: auctionRouter,
+  auth: authRouter,
+  company: companyRouter,
+  consigner: consignerRouter,
+  describing: describingRouter,
+  export: exportRouter,
+  lot: lotRouter,
+  photo: photoRouter,
+  sync: syncRouter,
+});

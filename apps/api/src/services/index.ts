@@ -1,0 +1,33 @@
+import { type Logger, pino } from "pino";
+
+import type { Settings } from "@/api/settings";
+
+import { createDiskMediaStore } from "./media/disk-media-store";
+import type { MediaStore } from "./media/media-store";
+import { createChatVisionService } from "./vision/chat-vision-service";
+import type { VisionService } from "./vision/vision-service";
+
+/** Everything that `createServer` depends on. Null means not configured. */
+export type Services = {
+  settings: Settings;
+  logger: Logger;
+  media: MediaStore;
+  vision: VisionService | null;
+};
+
+/** Builds the real implementation of each service that `settings` names. */
+export function createServices(settings: Settings): Services {
+  return {
+    settings,
+    logger: pino({ level: settings.LOG_LEVEL }),
+    media: createDiskMediaStore(settings.MEDIA_DIR),
+    vision:
+      settings.VISION_URL && settings.VISION_MODEL
+        ? createChatVisionService({
+            url: settings.VISION_URL,
+            model: settings.VISION_MODEL,
+            apiKey: settings.VISION_API_KEY,
+          })
+        : null,
+  };
+}

@@ -1,0 +1,49 @@
+import { z } from "zod";
+
+import { StartupError } from "./lifecycle";
+
+const httpUrlSchema = z
+  .url({ protocol: /^https?$/, error: "Expected an http:// or https:// URL" })
+  .overwrite(url => url.replace(/\/+$/, ""));
+
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z.url({
+      protocol: /^postgres(ql)?$/,
+      error:
+        "Expected a URL such as postgres://USER:PASSWORD@localhost:5432/lotwright",
+    }),
+    HOST: z.string().default("127.0.0.1"),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PUBLIC_URL: httpUrlSchema.optional(),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z
+      .enum(["debug", "info", "warn", "error", "silent"])
+      .default("info"),
+    MEDIA_DIR: z.string().default(".data/media"),
+    VISION_URL: httpUrlSchema.optional(),
+    VISION_MODEL: z.string().optional(),
+    VISION_API_KEY: z.string().optional(),
+  })
+  .refine(settings => !settings.VISION_URL || settings.VISION_MODEL, {
+    path: ["VISION_MODEL"],
+    error: "Required when VISION_URL is set",
+  });
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Validates `environment`. An empty variable counts as unset. */
+export function parseSettings(
+  environment: Record<string, string | undefined>,
+): Settings {
+  const result = settingsSchema.safeParse(
+    Object.fromEntries(
+      Object.entries(environment).filter(([, value]) => value),
+    ),
+  );
+  if (!result.success)
+    throw new StartupError(
+      `Invalid settings:\n${z.prettifyError(result.error)}`,
+    );
+  return result.data;
+}
