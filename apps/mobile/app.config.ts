@@ -1,0 +1,52 @@
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "com.lotwright.app";
+const BRAND_COLOR = "#0b3f84";
+
+const config: ExpoConfig = {
+  name: "Lotwright",
+  slug: "lotwright",
+  scheme: "lotwright",
+  version: "1.0.0",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  web: {
+    output: "single",
+    favicon: "./assets/favicon.png",
+    themeColor: BRAND_COLOR,
+  },
+  plugins: [
+    "@react-native-community/datetimepicker",
+    "expo-secure-store",
+    "expo-sqlite",
+    [
+      "expo-camera",
+      { cameraPermission: "Lotwright uses the camera to photograph lots." },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Lotwright adds the photos that you choose to your lots.",
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark.png",
+        imageWidth: 220,
+        backgroundColor: BRAND_COLOR,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,47 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationState,
+} from "@react-navigation/native";
+import { PortalHost } from "@rn-primitives/portal";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ChoiceDialogHost } from "@/components/ui/choice-dialog";
+import { ToastHost } from "@/components/ui/toast-host";
+import { TopLayer } from "@/components/ui/top-layer";
+import { useLayout } from "@/lib/theme/use-layout";
+
+import { Rail } from "./rail";
+
+const FULL_WINDOW_SCREENS = ["Camera"];
+
+/** Surrounds the stack with the rail, and hosts dialogs and toasts above it. */
+export function Shell({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactNode {
+  const tabsRoute = state.routes.find(route => route.name === "Tabs");
+  const isFullWindow = FULL_WINDOW_SCREENS.includes(
+    state.routes[state.index]?.name ?? "",
+  );
+  const hasRail = useLayout() !== "phone" && !isFullWindow;
+
+  return (
+    <View className="flex-1 flex-row bg-background">
+      {tabsRoute && hasRail && (
+        <Rail activeTabName={getFocusedRouteNameFromRoute(tabsRoute)} />
+      )}
+      <View role="main" className="flex-1">
+        {children}
+      </View>
+      <ChoiceDialogHost />
+      <PortalHost />
+      <TopLayer>
+        <ToastHost />
+      </TopLayer>
+    </View>
+  );
+}

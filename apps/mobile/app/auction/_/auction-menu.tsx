@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import type { Auction } from "@lotwright/core/entities/auction";
+import { formatCount } from "@lotwright/core/text";
+import { AuctionFormDialog } from "@/components/auctions/auction-form-dialog";
+import { requestConfirmation } from "@/components/ui/choice-dialog";
+import { Menu } from "@/components/ui/menu";
+import { usePermission, useWritePermission } from "@/lib/session/hooks";
+import { getEngine } from "@/lib/session/workspace";
+import { showUndoToast } from "@/lib/toast";
+
+export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
+  const navigation = useNavigation();
+  const canEdit = useWritePermission("auction.edit", auction.id);
+  const canManage = usePermission("auction.manage");
+  const [isFormOpen, setIsFormOpen] = useState(false);
+
+  async function deleteAuction(): Promise<void> {
+    const { replica, mutations } = getEngine();
+    const lotCount = replica.listRows("lot", "auctionId", auction.id).length;
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${auction.title}?`,
+      message: `The auction and its ${formatCount(lotCount, "lot")} will be removed for the whole team.`,
+      confirmLabel: "Delete auction",
+    });
+    if (!isConfirmed) return;
+
+    navigation.goBack();
+    await mutations.deleteRow("auction", auction.id);
+    showUndoToast("Auction deleted", () =>
+      mutations.restoreRow("auction", auction.id),
+    );
+  }
+
+  return (
+    <>
+      <Menu
+        label="Auction actions"
+        actions={[
+          canEdit && {
+            icon: "pencil",
+            label: "Edit auction",
+            onPress: () => setIsFormOpen(true),
+          },
+          canManage && {
+            icon: "trash-2",
+            label: "Delete auction",
+            isDestructive: true,
+            onPress: deleteAuction,
+          },
+        ]}
+      />
+      {isFormOpen && (
+        <AuctionFormDialog
+          auction={auction}
+          onClose={() => setIsFormOpen(false)}
+        />
+      )}
+    </>
+  );
+}

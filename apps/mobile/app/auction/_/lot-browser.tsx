@@ -1,0 +1,61 @@
+import { type ReactNode, useDeferredValue, useState } from "react";
+import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { filterLots, type LotFilterName } from "@/lib/catalog/lot-filters";
+import { useReplica } from "@/lib/sync/hooks";
+
+import { LotFilterBar } from "./lot-filter-bar";
+import { LotList } from "./lot-list";
+
+type LotBrowserProps = { auctionId: string; activeLotId?: string };
+
+export function LotBrowser({
+  auctionId,
+  activeLotId,
+}: LotBrowserProps): ReactNode {
+  const [query, setQuery] = useState("");
+  const [filterName, setFilterName] = useState<LotFilterName>("all");
+  const deferredQuery = useDeferredValue(query);
+  const hasLots = useReplica(
+    replica => replica.listRows("lot", "auctionId", auctionId).length > 0,
+  );
+  // Selecting ids means that typing in a lot re-renders its row and not the list.
+  const lotIds = useReplica(
+    useShallow(replica =>
+      filterLots(replica, auctionId, filterName, deferredQuery).map(
+        lot => lot.id,
+      ),
+    ),
+  );
+
+  if (!hasLots) {
+    return (
+      <EmptyState
+        icon="camera"
+        title="No lots yet"
+        message="Open the camera and start shooting. Each lot is numbered as you go."
+      />
+    );
+  }
+  return (
+    <View className="flex-1 gap-1.5">
+      <LotFilterBar
+        auctionId={auctionId}
+        query={query}
+        filterName={filterName}
+        onQueryChange={setQuery}
+        onFilterChange={setFilterName}
+      />
+      <Card className="flex-1 rounded-b-none border-b-0 tablet:rounded-b-2xl tablet:border-b">
+        <LotList
+          auctionId={auctionId}
+          lotIds={lotIds}
+          activeLotId={activeLotId}
+        />
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { formatEstimate } from "@lotwright/core/money";
+import { formatCount } from "@lotwright/core/text";
+import { LotStatusBadge } from "@/components/lots/lot-status-badge";
+import { LotTag } from "@/components/lots/lot-tag";
+import { PhotoImage } from "@/components/photos/photo-image";
+import { Badge } from "@/components/ui/badge";
+import { Text } from "@/components/ui/text";
+import { mergeClasses } from "@/lib/class-names";
+import { useCurrency } from "@/lib/session/hooks";
+import { useRow, useRows } from "@/lib/sync/hooks";
+
+type LotRowProps = {
+  lotId: string;
+  isActive: boolean;
+  onPress: (lotId: string) => void;
+};
+
+export const LotRow = memo(function LotRow({
+  lotId,
+  isActive,
+  onPress,
+}: LotRowProps): ReactNode {
+  const lot = useRow("lot", lotId);
+  const photos = useRows("photo", "lotId", lotId);
+  const currency = useCurrency();
+  if (!lot) return null;
+
+  const title = lot.title || "Untitled lot";
+  const photoCount = formatCount(photos.length, "photo");
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Lot ${lot.lotNumber}, ${title}, ${photoCount}`}
+      onPress={() => onPress(lotId)}
+      className={mergeClasses(
+        "flex-row items-center gap-3 border-line border-b px-3 py-2.5 hover:bg-tint/50 active:bg-tint web:-outline-offset-2",
+        isActive && "bg-tint hover:bg-tint",
+      )}
+    >
+      <PhotoImage photo={photos[0]} className="size-14" />
+      <View className="flex-1 gap-1.5">
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          className={mergeClasses(!lot.title && "text-muted")}
+        >
+          {title}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          <LotTag lotNumber={lot.lotNumber} />
+          {lot.renumberedFrom !== null && (
+            <Badge tone="warning" label={`Was ${lot.renumberedFrom}`} />
+          )}
+          <LotStatusBadge lot={lot} />
+          <Text variant="caption">
+            {formatEstimate(lot, currency) ?? photoCount}
+          </Text>
+        </View>
+      </View>
+    </Pressable>
+  );
+});

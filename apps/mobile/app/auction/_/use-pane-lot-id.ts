@@ -1,0 +1,29 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { useReplica } from "@/lib/sync/hooks";
+import { useLayout } from "@/lib/theme/use-layout";
+
+/** Returns the lot to show beside the list on a desktop: the URL's, or else the first. */
+export function usePaneLotId(
+  auctionId: string,
+  requestedLotId: string | undefined,
+): string | undefined {
+  const navigation = useNavigation();
+  const isDesktop = useLayout() === "desktop";
+  const paneLotId = useReplica(replica => {
+    if (!isDesktop) return undefined;
+    return (
+      replica.findLiveRow("lot", requestedLotId) ??
+      replica.listRows("lot", "auctionId", auctionId)[0]
+    )?.id;
+  });
+
+  // Pinning the lot keeps the editor on it when the order of the lots changes.
+  useEffect(() => {
+    if (paneLotId && !requestedLotId)
+      navigation.dispatch(CommonActions.setParams({ lotId: paneLotId }));
+  }, [navigation, paneLotId, requestedLotId]);
+
+  return paneLotId;
+}

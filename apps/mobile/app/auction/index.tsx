@@ -1,0 +1,51 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AuctionGate } from "@/components/auctions/auction-gate";
+import { ActionBar, Screen } from "@/components/layout/screen";
+import { useLayout } from "@/lib/theme/use-layout";
+
+import { AuctionHeader } from "./_/auction-header";
+import { AuctionToolbar, CameraButton } from "./_/auction-toolbar";
+import { LotBrowser } from "./_/lot-browser";
+import { LotPane } from "./_/lot-pane";
+import { NewLotButton } from "./_/new-lot-button";
+import { usePaneLotId } from "./_/use-pane-lot-id";
+
+type AuctionParams = { auctionId: string; lotId?: string };
+
+export function AuctionScreen({
+  route,
+}: StaticScreenProps<AuctionParams>): ReactNode {
+  const { auctionId, lotId } = route.params;
+  const isPhone = useLayout() === "phone";
+  const paneLotId = usePaneLotId(auctionId, lotId);
+
+  return (
+    <AuctionGate auctionId={auctionId}>
+      {auction => (
+        <Screen>
+          <View className="flex-1 gap-3 px-4 pt-4 tablet:p-6">
+            <AuctionHeader auction={auction} />
+            {auction.status !== "merged" && (
+              <AuctionToolbar auctionId={auctionId} />
+            )}
+            <View className="flex-1 flex-row gap-4">
+              <View className={paneLotId ? "w-[38%] max-w-md" : "flex-1"}>
+                <LotBrowser auctionId={auctionId} activeLotId={paneLotId} />
+              </View>
+              {paneLotId ? <LotPane lotId={paneLotId} /> : null}
+            </View>
+          </View>
+          {isPhone && auction.status !== "merged" && (
+            <ActionBar>
+              <NewLotButton auctionId={auctionId} />
+              <CameraButton auctionId={auctionId} />
+            </ActionBar>
+          )}
+        </Screen>
+      )}
+    </AuctionGate>
+  );
+}

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useSessionStore } from "@/lib/session/workspace";
+
+import { FloatingTabs } from "./_/floating-tabs";
+import { Shell } from "./_/shell";
+import { AuctionScreen } from "./auction";
+import { AuctionsScreen } from "./auctions";
+import { CameraScreen } from "./camera";
+import { ExportScreen } from "./export";
+import { LotScreen } from "./lot";
+import { SettingsScreen } from "./settings";
+import { SignInScreen } from "./sign-in";
+import { SignUpScreen } from "./sign-up";
+
+function useIsSignedIn(): boolean {
+  return useSessionStore(state => state.status === "signedIn");
+}
+
+function useIsSignedOut(): boolean {
+  return !useIsSignedIn();
+}
+
+// The API owns the plural paths (/auctions, /lots), so screens use other ones.
+const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: ({ state }) => (
+    <FloatingTabs activeTabName={state.routeNames[state.index]} />
+  ),
+  screens: {
+    Auctions: { screen: AuctionsScreen, linking: "" },
+    Settings: { screen: SettingsScreen, linking: "settings" },
+  },
+});
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ state, children }) => <Shell state={state}>{children}</Shell>,
+  groups: {
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Tabs,
+        Auction: { screen: AuctionScreen, linking: "auction/:auctionId" },
+        Camera: { screen: CameraScreen, linking: "auction/:auctionId/camera" },
+        Export: { screen: ExportScreen, linking: "auction/:auctionId/export" },
+        Lot: { screen: LotScreen, linking: "auction/:auctionId/lot/:lotId" },
+      },
+    },
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: {
+        SignIn: { screen: SignInScreen, linking: "sign-in" },
+        SignUp: { screen: SignUpScreen, linking: "sign-up" },
+      },
+    },
+  },
+});
+
+type RootStackParamList = StaticParamList<typeof RootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

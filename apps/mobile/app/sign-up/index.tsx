@@ -1,0 +1,62 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+
+import { signupSchema } from "@lotwright/core/contract/accounts";
+import { AuthLayout, EMAIL_FIELD_PROPS } from "@/components/auth/auth-layout";
+import {
+  FormPasswordField,
+  FormTextField,
+} from "@/components/ui/form-text-field";
+import { startSession } from "@/lib/session/session";
+
+export function SignUpScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signupSchema),
+    defaultValues: { name: "", companyName: "", email: "", password: "" },
+  });
+  const request = useMutation({ mutationFn: startSession });
+  const submitForm = handleSubmit(account =>
+    request.mutate(api => api.auth.signup(account)),
+  );
+
+  return (
+    <AuthLayout
+      title="Create a company"
+      request={request}
+      submitAction={{ label: "Sign up", onPress: submitForm }}
+      alternative={{
+        prompt: "Have an account?",
+        label: "Sign in",
+        onPress: () => navigation.navigate("SignIn", undefined, { pop: true }),
+      }}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="companyName"
+        label="Company name"
+        autoComplete="organization"
+        autoCapitalize="words"
+      />
+      <FormTextField control={control} name="email" {...EMAIL_FIELD_PROPS} />
+      <FormPasswordField
+        control={control}
+        name="password"
+        label="Password"
+        hint="At least 8 characters."
+        autoComplete="new-password"
+        onSubmitEditing={submitForm}
+      />
+    </AuthLayout>
+  );
+}

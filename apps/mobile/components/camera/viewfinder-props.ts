@@ -1,0 +1,27 @@
+import type { Ref } from "react";
+
+import type { LocalPhoto } from "@/lib/device/local-photo";
+
+/** "absent": there is no camera, or the page is not served over HTTPS. */
+export type CameraStatus = "starting" | "ready" | "denied" | "absent";
+
+export type CameraState = {
+  status: CameraStatus;
+  hasFlash?: boolean;
+  hasZoom?: boolean;
+};
+
+export type CameraSettings = {
+  facing: "back" | "front";
+  isFlashOn: boolean;
+  /** From 0 (none) to 1 (the camera's maximum). */
+  zoom: number;
+};
+
+export type ViewfinderHandle = { takePhoto(): Promise<LocalPhoto> };
+
+export type ViewfinderProps = CameraSettings & {
+  ref?: Ref<ViewfinderHandle>;
+  /** Must keep its identity between renders. */
+  onStateChange: (state: CameraState) => void;
+};

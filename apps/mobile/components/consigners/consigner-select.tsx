@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from "react";
+
+import { SelectField } from "@/components/ui/select-field";
+import { useRows } from "@/lib/sync/hooks";
+
+import { ConsignerFormDialog } from "./consigner-form-dialog";
+
+type ConsignerSelectProps = {
+  auctionId: string;
+  value: string | null;
+  onChange: (consignerId: string | null) => void;
+  disabled?: boolean;
+};
+
+export function ConsignerSelect({
+  auctionId,
+  ...selectProps
+}: ConsignerSelectProps): ReactNode {
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const consigners = useRows("consigner", "auctionId", auctionId);
+  const options = consigners.map(({ id, code, name }) => ({
+    value: id,
+    label: `${code} · ${name}`,
+  }));
+
+  return (
+    <>
+      <SelectField
+        label="Consigner"
+        options={[{ value: null, label: "No consigner" }, ...options]}
+        extraAction={{
+          icon: "plus",
+          label: "New consigner",
+          onPress: () => setIsFormOpen(true),
+        }}
+        {...selectProps}
+      />
+      {isFormOpen && (
+        <ConsignerFormDialog
+          auctionId={auctionId}
+          onCreated={selectProps.onChange}
+          onClose={() => setIsFormOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Lot } from "@lotwright/core/entities/lot";
+import { BackButton } from "@/components/layout/screen-header";
+import { LotTag } from "@/components/lots/lot-tag";
+import { IconButton } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useSyncState } from "@/lib/sync/hooks";
+
+import { LotMenu } from "./lot-menu";
+import { LotToolbar } from "./lot-toolbar";
+import type { LotStepper } from "./use-lot-stepper";
+
+function SaveState({ lotId }: { lotId: string }): ReactNode {
+  const label = useSyncState(({ changes, isOnline }) => {
+    const lotChanges = changes.filter(change => change.entityId === lotId);
+    if (lotChanges.length === 0) return "Saved";
+    if (lotChanges.some(change => change.refusal)) return "Not saved";
+    return isOnline ? "Saving" : "On device";
+  });
+  return (
+    <Text variant="caption" numberOfLines={1} className="flex-1">
+      {label}
+    </Text>
+  );
+}
+
+type LotEditorHeaderProps = LotStepper & {
+  lot: Lot;
+  isPane: boolean;
+  onDeleted?: () => void;
+};
+
+export function LotEditorHeader({
+  lot,
+  isPane,
+  openPreviousLot,
+  openNextLot,
+  onDeleted,
+}: LotEditorHeaderProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 px-4 pt-4 pb-3 tablet:px-6">
+      {!isPane && <BackButton />}
+      <View className="flex-1 flex-row items-center gap-2 overflow-hidden">
+        <LotTag size="large" lotNumber={lot.lotNumber} />
+        <SaveState lotId={lot.id} />
+      </View>
+      {isPane && <LotToolbar lot={lot} />}
+      <IconButton
+        icon="chevron-up"
+        label="Previous lot"
+        disabled={!openPreviousLot}
+        onPress={openPreviousLot}
+      />
+      <IconButton
+        icon="chevron-down"
+        label="Next lot"
+        disabled={!openNextLot}
+        onPress={openNextLot}
+      />
+      <LotMenu lot={lot} onDeleted={onDeleted} />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Lot } from "@lotwright/core/entities/lot";
+import { ScreenScrollView } from "@/components/layout/screen";
+import { useShortcuts } from "@/lib/device/use-shortcuts";
+import { useWritePermission } from "@/lib/session/hooks";
+
+import { ApprovalBar } from "./approval-bar";
+import { LotEditorHeader } from "./lot-editor-header";
+import { MainFields, MoreDetails } from "./lot-fields";
+import { LotNotices } from "./lot-notices";
+import { LotToolbar } from "./lot-toolbar";
+import { PhotoStrip } from "./photo-strip";
+import { useLotStepper } from "./use-lot-stepper";
+
+type LotEditorProps = {
+  lot: Lot;
+  /** True beside the lot list, and false as a screen of its own. */
+  isPane?: boolean;
+  /** Called when the auction's only lot is deleted. */
+  onClose?: () => void;
+};
+
+export function LotEditor({
+  lot,
+  isPane = false,
+  onClose,
+}: LotEditorProps): ReactNode {
+  const canEdit = useWritePermission("lot.edit", lot.auctionId);
+  const stepper = useLotStepper(lot);
+  const { openPreviousLot, openNextLot } = stepper;
+  useShortcuts({
+    "alt+ArrowUp": openPreviousLot,
+    "alt+ArrowDown": openNextLot,
+  });
+
+  // The key keeps one lot's drafts and requests from carrying over to the next.
+  return (
+    <View key={lot.id} role="region" aria-label="Lot editor" className="flex-1">
+      <LotEditorHeader
+        lot={lot}
+        isPane={isPane}
+        onDeleted={openNextLot ?? openPreviousLot ?? onClose}
+        {...stepper}
+      />
+      <ScreenScrollView className="gap-3 pb-10">
+        <PhotoStrip lot={lot} />
+        {!isPane && <LotToolbar lot={lot} />}
+        <LotNotices lot={lot} />
+        <MainFields lot={lot} />
+        <MoreDetails lot={lot} />
+      </ScreenScrollView>
+      {canEdit && <ApprovalBar lot={lot} openNextLot={openNextLot} />}
+    </View>
+  );
+}

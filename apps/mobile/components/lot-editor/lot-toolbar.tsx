@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Lot } from "@lotwright/core/entities/lot";
+import { useWritePermission } from "@/lib/session/hooks";
+
+import { DescribeButton } from "./describe-button";
+
+/** The ways to fill in a lot other than typing. */
+export function LotToolbar({ lot }: { lot: Lot }): ReactNode {
+  const canEdit = useWritePermission("lot.edit", lot.auctionId);
+  if (!canEdit) return null;
+
+  return (
+    <View className="flex-row gap-2">
+      <DescribeButton lot={lot} />
+    </View>
+  );
+}

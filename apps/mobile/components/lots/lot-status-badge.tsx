@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+
+import type { Lot } from "@lotwright/core/entities/lot";
+import { Badge } from "@/components/ui/badge";
+
+export function LotStatusBadge({ lot }: { lot: Lot }): ReactNode {
+  if (lot.aiStatus === "queued") return <Badge icon="clock" label="Queued" />;
+  if (lot.aiStatus === "running")
+    return <Badge tone="info" icon="loader" label="Describing" />;
+  if (lot.isApproved)
+    return <Badge tone="success" icon="check" label="Approved" />;
+  if (lot.aiStatus === "failed")
+    return <Badge tone="danger" icon="circle-alert" label="AI failed" />;
+  if (lot.aiFields.length > 0)
+    return <Badge tone="info" icon="sparkles" label="AI draft" />;
+  return null;
+}

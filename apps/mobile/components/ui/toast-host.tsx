@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { mergeClasses } from "@/lib/class-names";
+import { dismissToast, type Toast, useToastStore } from "@/lib/toast";
+
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+/** Clears the floating tabs, a screen's action bar and the shutter. */
+const BOTTOM_OFFSET = 124;
+
+function ToastItem({ id, message, isError, action }: Toast): ReactNode {
+  return (
+    <View
+      role={isError ? "alert" : "status"}
+      className={mergeClasses(
+        "min-h-12 max-w-full flex-row items-center gap-3 rounded-2xl px-4 shadow-black/25 shadow-lg tablet:max-w-lg",
+        isError ? "bg-danger" : "bg-foreground",
+      )}
+    >
+      {isError && (
+        <Icon name="circle-alert" size={18} className="text-background" />
+      )}
+      <Text variant="label" className="shrink py-3 text-background">
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => {
+            dismissToast(id);
+            action.onPress();
+          }}
+          className="min-h-11 min-w-11 items-end justify-center active:opacity-70"
+        >
+          <Text className="font-bold text-background text-sm underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  const toasts = useToastStore(state => state.toasts);
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const bottom = Math.max(
+    keyboardHeight + 12,
+    useSafeAreaInsets().bottom + BOTTOM_OFFSET,
+  );
+
+  return (
+    <View
+      aria-live="polite"
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center gap-2"
+      style={{ bottom }}
+    >
+      {toasts.map(toast => (
+        <ToastItem key={toast.id} {...toast} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import "./styles/global.css";
+
+import { registerRootComponent } from "expo";
+
+import { App } from "./app/app";
+
+registerRootComponent(App);

@@ -1,0 +1,65 @@
+import type { Lot } from "@lotwright/core/entities/lot";
+import { createSearchMatcher, normalizeSearchText } from "@lotwright/core/text";
+import type { Replica } from "@/lib/sync/replica";
+
+type LotFilter = {
+  label: string;
+  matches: (lot: Lot, replica: Replica) => boolean;
+};
+
+export const LOT_FILTERS = {
+  all: { label: "All", matches: () => true },
+  toReview: {
+    label: "To review",
+    matches: lot => lot.aiFields.length > 0 && !lot.isApproved,
+  },
+  noPhotos: {
+    label: "No photos",
+    matches: (lot, replica) =>
+      replica.listRows("photo", "lotId", lot.id).length === 0,
+  },
+  noText: {
+    label: "No text",
+    matches: lot => lot.title === "" || lot.description === "",
+  },
+} satisfies Record<string, LotFilter>;
+
+export type LotFilterName = keyof typeof LOT_FILTERS;
+
+export const LOT_FILTER_NAMES = Object.keys(LOT_FILTERS) as LotFilterName[];
+
+// Rows are immutable, so a row's search text can be cached by identity.
+const searchTextCache = new WeakMap<Lot, string>();
+
+function getSearchText(lot: Lot): string {
+  const searchText =
+    searchTextCache.get(lot) ??
+    normalizeSearchText(
+      [
+        lot.lotNumber,
+        lot.title,
+        lot.description,
+        lot.barcode,
+        lot.location,
+      ].join(" "),
+    );
+  searchTextCache.set(lot, searchText);
+  return searchText;
+}
+
+export function filterLots(
+  replica: Replica,
+  auctionId: string,
+  filterName: LotFilterName,
+  query = "",
+): Lot[] {
+  const filter: LotFilter = LOT_FILTERS[filterName];
+  const matchesQuery = createSearchMatcher(query);
+  return replica
+    .listRows("lot", "auctionId", auctionId)
+    .filter(
+      lot =>
+        filter.matches(lot, replica) &&
+        (query === "" || matchesQuery(getSearchText(lot))),
+    );
+}

@@ -1,0 +1,15 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** Hands the file at `url` to the user: the share sheet, or a download on the web. */
+export async function downloadFile(
+  url: string,
+  filename: string,
+): Promise<void> {
+  const file = await File.downloadFileAsync(
+    url,
+    new File(Paths.cache, filename),
+    { idempotent: true },
+  );
+  await shareAsync(file.uri);
+}

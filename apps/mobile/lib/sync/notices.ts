@@ -1,0 +1,71 @@
+import type { Conflict } from "@lotwright/core/contract/base";
+import { getEngine } from "@/lib/session/workspace";
+import { showToast } from "@/lib/toast";
+
+import type { PendingChange } from "./pending-change";
+import type { UpdatableEntity } from "./row-mutations";
+import type { SyncNotice } from "./sync-adapters";
+
+const IRREGULAR_FIELD_LABELS: Record<string, string> = {
+  aiInstructions: "AI instructions",
+  aiSuggestion: "AI suggestion",
+  assignedMemberIds: "assigned team",
+  commissionPct: "commission",
+  consignerId: "consigner",
+  isApproved: "approval",
+  isPricedPerItem: "per-item pricing",
+  lotId: "photo's lot",
+  sortKey: "photo order",
+};
+
+/** Converts a field name to the user's words: "startingBid" to "starting bid". */
+export function getFieldLabel(field: string): string {
+  return (
+    IRREGULAR_FIELD_LABELS[field] ??
+    field.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
+  );
+}
+
+function showConflict(
+  { entity, entityId }: PendingChange,
+  { field, editor, replacedValue }: Conflict,
+): void {
+  showToast({
+    message: `Your edit replaced ${editor}'s ${getFieldLabel(field)}`,
+    action: {
+      label: "Restore theirs",
+      onPress: () =>
+        getEngine().mutations.updateRow(entity as UpdatableEntity, entityId, {
+          [field]: replacedValue,
+        }),
+    },
+  });
+}
+
+export function showSyncNotice(notice: SyncNotice): void {
+  switch (notice.type) {
+    case "conflict":
+      for (const conflict of notice.conflicts)
+        showConflict(notice.change, conflict);
+      break;
+    case "refusal":
+      showToast({
+        message: `Not saved: ${notice.refusal.message}`,
+        isError: true,
+      });
+      break;
+    case "storageFailure":
+      showToast({
+        message:
+          "This device could not store your change. Keep Lotwright open until it is sent.",
+        isError: true,
+      });
+      break;
+    case "unauthorized":
+      showToast({
+        message:
+          "You were signed out. Any unsent work is kept for when you sign in again.",
+      });
+      break;
+  }
+}

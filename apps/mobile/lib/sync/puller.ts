@@ -1,0 +1,117 @@
+import { COMPANY_SCOPE } from "@lotwright/core/entities";
+import { isApiError } from "@lotwright/core/errors";
+
+import { BackgroundTask } from "./background-task";
+import type { Replica } from "./replica";
+import type { SyncAdapters } from "./sync-adapters";
+
+/** Loads scopes from storage and keeps them current with the server. */
+export class Puller {
+  readonly task: BackgroundTask;
+  private readonly staleScopes = new Set<string>();
+  private readonly scopeLoads = new Map<string, Promise<void>>();
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly adapters: SyncAdapters,
+    private readonly memberId: string,
+    onError: (error: unknown) => void,
+  ) {
+    this.task = new BackgroundTask(() => this.pullNextScope(), onError);
+  }
+
+  /** Loads the stored rows of `scope`, and keeps the scope from now on. */
+  openScope(scope: string): Promise<void> {
+    const load = this.scopeLoads.get(scope) ?? this.loadScope(scope);
+    this.scopeLoads.set(scope, load);
+    this.requestPull([scope]);
+    return load;
+  }
+
+  /** Pulls those of `scopes` that this device keeps; null means all of them. */
+  requestPull(scopes: string[] | null): void {
+    for (const scope of this.listKeptScopes()) {
+      if (!scopes || scopes.includes(scope)) this.staleScopes.add(scope);
+    }
+    this.task.requestRun();
+  }
+
+  private listKeptScopes(): string[] {
+    const assignedAuctionIds = this.replica
+      .listAllRows("auction")
+      .filter(auction => auction.assignedMemberIds.includes(this.memberId))
+      .map(auction => auction.id);
+    return [
+      ...this.scopeLoads.keys(),
+      ...assignedAuctionIds,
+      ...Object.keys(this.replica.store.getState().cursors),
+    ];
+  }
+
+  private async loadScope(scope: string): Promise<void> {
+    this.replica.applyUpdate({
+      records: await this.adapters.rowStorage.loadScope(scope),
+    });
+    this.replica.store.setState(state => ({
+      loadedScopes: [...state.loadedScopes, scope],
+    }));
+  }
+
+  private async pullNextScope(): Promise<void> {
+    // Open scopes go before those that are only downloaded ahead.
+    const staleScopes = [...this.staleScopes];
+    const scope =
+      staleScopes.find(staleScope => this.scopeLoads.has(staleScope)) ??
+      staleScopes[0];
+    if (!scope) return;
+
+    this.staleScopes.delete(scope);
+    try {
+      await this.pullPage(scope);
+    } catch (error) {
+      // 404: the auction's create is still in the outbox, or it was purged.
+      if (!isApiError(error) || error.status !== 404) {
+        this.staleScopes.add(scope);
+        throw error;
+      }
+    }
+    this.task.requestRun();
+  }
+
+  private async pullPage(scope: string): Promise<void> {
+    const { store } = this.replica;
+    const requestRevision = this.replica.revision;
+    const { records, cursor, hasMore, isReset } =
+      await this.adapters.transport.api.sync.pull({
+        scope,
+        cursor: store.getState().cursors[scope],
+      });
+
+    await this.scopeLoads.get(scope);
+    // A reset must keep the rows that were confirmed after the server's snapshot.
+    const pageRecords = isReset
+      ? [...records, ...this.replica.listRecordsSince(scope, requestRevision)]
+      : records;
+    this.replica.applyUpdate({
+      records: pageRecords,
+      resetScope: isReset ? scope : undefined,
+    });
+    await this.adapters.rowStorage.saveRecords(pageRecords, {
+      scope,
+      cursor,
+      isReset,
+    });
+
+    const cursors = { ...store.getState().cursors, [scope]: cursor };
+    store.setState({
+      cursors,
+      isOnline: true,
+      lastSyncedAt: new Date().toISOString(),
+    });
+    if (hasMore) this.staleScopes.add(scope);
+    if (scope === COMPANY_SCOPE)
+      this.requestPull(
+        this.listKeptScopes().filter(keptScope => !cursors[keptScope]),
+      );
+  }
+}

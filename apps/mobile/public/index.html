@@ -1,0 +1,19 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
+    <title>Lotwright</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; background: hsl(var(--background)); -webkit-font-smoothing: antialiased; }
+      #root { display: flex; }
+      * { scrollbar-color: hsl(var(--line)) transparent; scrollbar-width: thin; }
+      :focus-visible { outline: 2px solid hsl(var(--primary)); outline-offset: 1px; }
+    </style>
+  </head>
+  <body>
+    <noscript>Lotwright needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
