@@ -53,7 +53,6 @@ export async function createServer(
     hostname: settings.HOST,
     port: settings.PORT,
     websocket: { server: socketServer },
-    overrideGlobalObjects: false,
   }) as Server;
   await once(httpServer, "listening").catch((error: Error) => {
     throw new StartupError(

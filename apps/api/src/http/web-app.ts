@@ -18,7 +18,7 @@ export function createWebApp(webDirectory: string): Hono {
       isImmutable ? "public, max-age=31536000, immutable" : "no-cache",
     );
   });
-  app.get("*", serveStatic({ root: webDirectory }));
+  app.get("*", serveStatic({ root: webDirectory, precompressed: true }));
   app.get("*", (honoContext, next) =>
     HASHED_ASSET_PATH.test(honoContext.req.path)
       ? next()

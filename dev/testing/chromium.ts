@@ -1,0 +1,45 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+const DEFAULT_INSTALL_PATHS = [
+  "/Applications/Chromium.app/Contents/MacOS/Chromium",
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
+  `${process.env.LOCALAPPDATA}\\Chromium\\Application\\chrome.exe`,
+  "C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe",
+];
+
+const BASE_ARGUMENTS = [
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-sync",
+  "--disable-quic",
+  "--no-first-run",
+  "--use-fake-device-for-media-stream",
+];
+
+function findChromium(): string {
+  const pathCandidates = (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)));
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    [...pathCandidates, ...DEFAULT_INSTALL_PATHS].find(existsSync);
+  if (!executablePath)
+    throw new Error(
+      "Chromium was not found on PATH. Install it, or set CHROMIUM_PATH.",
+    );
+  return executablePath;
+}
+
+/** Playwright launch options for the installed Chromium, with a fake camera and microphone. */
+export function getChromiumOptions(extraArguments: string[] = []): {
+  executablePath: string;
+  args: string[];
+} {
+  return {
+    executablePath: findChromium(),
+    args: [...BASE_ARGUMENTS, ...extraArguments],
+  };
+}

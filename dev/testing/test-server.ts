@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { createServer, type RunningServer } from "@/api/server";
+import { createServices, type Services } from "@/api/services";
+import { parseSettings } from "@/api/settings";
+
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+} from "../database";
+
+type Environment = Record<string, string>;
+
+/** Creates an empty database and media directory, and the settings that name them. */
+export async function createTestEnvironment(): Promise<{
+  environment: Environment;
+  dispose(): Promise<void>;
+}> {
+  const databaseName = `lotwright_test_${randomUUID().replaceAll("-", "")}`;
+  const mediaDirectory = await mkdtemp(join(tmpdir(), "lotwright-media-"));
+  await createDatabaseIfMissing(databaseName);
+
+  return {
+    environment: {
+      DATABASE_URL: getDatabaseUrl(databaseName),
+      MEDIA_DIR: mediaDirectory,
+      PORT: "0",
+      LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
+    },
+    async dispose() {
+      await dropDatabase(databaseName);
+      await rm(mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}
+
+type TestServerOptions = {
+  environment?: Environment;
+  services?: Partial<Services>;
+  webDirectory?: string;
+};
+
+/** Starts the real server on a free port. Closing it drops its database and media. */
+export async function startTestServer(
+  options: TestServerOptions = {},
+): Promise<RunningServer> {
+  const { environment, dispose } = await createTestEnvironment();
+  const services = createServices(
+    parseSettings({ ...environment, ...options.environment }),
+  );
+  const server = await createServer(
+    { ...services, ...options.services },
+    options.webDirectory,
+  );
+  return { ...server, close: () => server.close().then(dispose) };
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto";
+
+import { type ApiClient, createApiClient } from "@lotwright/core/api-client";
+import type { Session } from "@lotwright/core/contract/accounts";
+import type { Role } from "@lotwright/core/permissions";
+import { runWrite } from "@/api/db/run-write";
+import { registerCompany } from "@/api/domains/accounts/authentication";
+import { createSession } from "@/api/domains/accounts/sessions";
+import type { RunningServer } from "@/api/server";
+
+import { insertMember } from "../insert-member";
+
+export const TEST_PASSWORD = "correct horse battery";
+
+export type TestUser = Session & { api: ApiClient };
+
+export function generateEmail(): string {
+  return `${randomUUID()}@example.com`;
+}
+
+function attachClient(server: RunningServer, session: Session): TestUser {
+  return {
+    ...session,
+    api: createApiClient({ baseUrl: server.url, token: session.token }),
+  };
+}
+
+/** Creates a new company and returns its administrator. */
+export async function createAdmin(
+  server: RunningServer,
+  name = "Ada Admin",
+): Promise<TestUser> {
+  const account = {
+    name,
+    companyName: "Test Auctions",
+    email: generateEmail(),
+    password: TEST_PASSWORD,
+  };
+  return attachClient(
+    server,
+    await registerCompany(server.context.database, account),
+  );
+}
+
+/** Adds a member to the company of `admin`. */
+export async function createColleague(
+  server: RunningServer,
+  admin: TestUser,
+  role: Role,
+  name = "Cal Colleague",
+): Promise<TestUser> {
+  const { database } = server.context;
+  const member = await runWrite(
+    database,
+    { companyId: admin.member.companyId, memberId: null },
+    writer =>
+      insertMember(writer, {
+        name,
+        role,
+        email: generateEmail(),
+        password: TEST_PASSWORD,
+      }),
+  );
+  return attachClient(server, await createSession(database, member));
+}

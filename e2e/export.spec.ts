@@ -1,0 +1,26 @@
+import { pressButton, readDownload } from "./support/actions";
+import { expect, test } from "./support/fixtures";
+
+test("the CSV of 5 lots has a header and 5 rows with quotes escaped", async ({
+  admin,
+  openDevice,
+}) => {
+  const { id: auctionId } = await admin.api.auction.create({ title: "Sale" });
+  const lotNumbers = ["1", "2", "3", "4", "5"];
+  for (const lotNumber of lotNumbers)
+    await admin.api.lot.create({
+      auctionId,
+      lotNumber,
+      title: "Bowl",
+      description: 'Marked "925"',
+    });
+  const page = await openDevice(admin, `/auction/${auctionId}`);
+
+  await pressButton(page, "Export");
+  const csv = await readDownload(page, () => pressButton(page, /Lots CSV/));
+
+  expect(csv.toString().trimEnd().split("\r\n")).toEqual([
+    "LotNumber,Title,Description,Quantity,StartingBid,EstimateLow,EstimateHigh,Consigner,ImageFilenames",
+    ...lotNumbers.map(lotNumber => `${lotNumber},Bowl,"Marked ""925""",1,,,,,`),
+  ]);
+});
