@@ -45,13 +45,15 @@ export function ChipGroup<Value>({
               className={mergeClasses(
                 "items-center rounded-full border px-3 py-1.5",
                 isSelected
-                  ? "border-deep bg-deep dark:border-primary"
+                  ? "border-deep bg-deep dark:border-primary dark:bg-primary"
                   : "border-line bg-card",
               )}
             >
               <Text
                 variant="label"
-                className={mergeClasses(isSelected && "text-white")}
+                className={mergeClasses(
+                  isSelected && "text-white dark:text-on-primary",
+                )}
               >
                 {option.label}
               </Text>

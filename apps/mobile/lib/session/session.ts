@@ -9,7 +9,7 @@ import { SyncEngine } from "@/lib/sync/sync-engine";
 import { useToastStore } from "@/lib/toast";
 
 import { deleteSecret, readSecret, writeSecret } from "./secret-storage";
-import { getEngine, useSessionStore } from "./workspace";
+import { getEngine, getWorkspace, useSessionStore } from "./workspace";
 
 const SESSION_KEY = "session.v1";
 
@@ -19,7 +19,10 @@ async function closeWorkspace(): Promise<void> {
   useSessionStore.setState({ status: "signedOut" });
   // A toast's action must not run as the next user.
   useToastStore.setState({ toasts: [] });
-  await deleteSecret(SESSION_KEY);
+  // Another tab may have stored a newer session, which must stay.
+  const storedSession = await readSecret(SESSION_KEY);
+  if (storedSession?.includes(getWorkspace().session.token))
+    await deleteSecret(SESSION_KEY);
 }
 
 function handleNotice(notice: SyncNotice): void {

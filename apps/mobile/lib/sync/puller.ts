@@ -45,7 +45,15 @@ export class Puller {
       ...this.scopeLoads.keys(),
       ...assignedAuctionIds,
       ...Object.keys(this.replica.store.getState().cursors),
-    ];
+    ].filter(scope => this.existsOnServer(scope));
+  }
+
+  /** False for an auction whose create is still in the outbox, or that was purged. */
+  private existsOnServer(scope: string): boolean {
+    return (
+      scope === COMPANY_SCOPE ||
+      (this.replica.findRow("auction", scope)?.version ?? 0) > 0
+    );
   }
 
   private async loadScope(scope: string): Promise<void> {
@@ -69,7 +77,7 @@ export class Puller {
     try {
       await this.pullPage(scope);
     } catch (error) {
-      // 404: the auction's create is still in the outbox, or it was purged.
+      // 404: the auction was purged since the last pull of the headers.
       if (!isApiError(error) || error.status !== 404) {
         this.staleScopes.add(scope);
         throw error;
