@@ -62,7 +62,9 @@ await runProcess(async () => {
   await createDatabaseIfMissing(
     new URL(settings.DATABASE_URL).pathname.slice(1),
   );
-  const { services, standInNotes } = addStandIns(createServices(settings));
+  const { services, standInNotes } = addStandIns(createServices(settings), {
+    canDownloadModels: true,
+  });
   const server = await createServer(services);
   await seedSampleCompany(server.context);
   await waitForExpo(

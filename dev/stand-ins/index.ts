@@ -1,9 +1,16 @@
 import type { Services } from "@/api/services";
 
+import {
+  addSampleFallback,
+  createSampleSpeechService,
+} from "./sample-speech-service";
 import { createSampleVisionService } from "./sample-vision-service";
 
 /** Fills each service that settings do not name, and describes what was filled. */
-export function addStandIns(realServices: Services): {
+export function addStandIns(
+  realServices: Services,
+  { canDownloadModels = false } = {},
+): {
   services: Services;
   standInNotes: string[];
 } {
@@ -15,6 +22,12 @@ export function addStandIns(realServices: Services): {
     standInNotes.push(
       "AI descriptions are samples; set VISION_URL and VISION_MODEL for a real model",
     );
+  }
+  if (!services.settings.SPEECH_URL) {
+    services.speech = canDownloadModels
+      ? addSampleFallback(services.speech)
+      : createSampleSpeechService();
+    standInNotes.push("dictated words are samples if Whisper cannot be loaded");
   }
   return { services, standInNotes };
 }

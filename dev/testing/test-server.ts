@@ -28,6 +28,8 @@ export async function createTestEnvironment(): Promise<{
     environment: {
       DATABASE_URL: getDatabaseUrl(databaseName),
       MEDIA_DIR: mediaDirectory,
+      // A directory, unlike a model name, never starts a download.
+      SPEECH_MODEL: join(mediaDirectory, "no-speech-model"),
       PORT: "0",
       LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
     },

@@ -7,6 +7,7 @@ import { describingRouter } from "./domains/describing/router";
 import { exportRouter } from "./domains/exports/router";
 import { lotRouter } from "./domains/lots/router";
 import { photoRouter } from "./domains/photos/router";
+import { speechRouter } from "./domains/speech/router";
 import { syncRouter } from "./domains/sync/router";
 import { publicProcedures } from "./procedures";
 
@@ -23,5 +24,6 @@ export const router = publicProcedures.router({
   export: exportRouter,
   lot: lotRouter,
   photo: photoRouter,
+  speech: speechRouter,
   sync: syncRouter,
 });

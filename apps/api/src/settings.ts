@@ -21,6 +21,13 @@ const settingsSchema = z
       .enum(["debug", "info", "warn", "error", "silent"])
       .default("info"),
     MEDIA_DIR: z.string().default(".data/media"),
+    SPEECH_MODEL: z.string().optional(),
+    SPEECH_CACHE_DIR: z.string().default(".data/models"),
+    SPEECH_DOWNLOAD_URL: httpUrlSchema.default(
+      "https://github.com/k2-fsa/sherpa-onnx/releases/download/asr-models",
+    ),
+    SPEECH_URL: httpUrlSchema.optional(),
+    SPEECH_API_KEY: z.string().optional(),
     VISION_URL: httpUrlSchema.optional(),
     VISION_MODEL: z.string().optional(),
     VISION_API_KEY: z.string().optional(),

@@ -23,6 +23,10 @@ const ERROR_DEFINITIONS = {
     message: "Something went wrong on the server",
   },
   NOT_CONFIGURED: { status: 501, message: "This is not set up on your server" },
+  TRANSCRIPTION_FAILED: {
+    status: 502,
+    message: "Voice is not working on your server right now",
+  },
   SERVICE_UNAVAILABLE: {
     status: 503,
     message: "The server is unavailable. Try again in a moment.",

@@ -4,6 +4,8 @@ import type { Settings } from "@/api/settings";
 
 import { createDiskMediaStore } from "./media/disk-media-store";
 import type { MediaStore } from "./media/media-store";
+import { createSpeechService } from "./speech";
+import type { SpeechService } from "./speech/speech-service";
 import { createChatVisionService } from "./vision/chat-vision-service";
 import type { VisionService } from "./vision/vision-service";
 
@@ -12,15 +14,18 @@ export type Services = {
   settings: Settings;
   logger: Logger;
   media: MediaStore;
+  speech: SpeechService;
   vision: VisionService | null;
 };
 
 /** Builds the real implementation of each service that `settings` names. */
 export function createServices(settings: Settings): Services {
+  const logger = pino({ level: settings.LOG_LEVEL });
   return {
     settings,
-    logger: pino({ level: settings.LOG_LEVEL }),
+    logger,
     media: createDiskMediaStore(settings.MEDIA_DIR),
+    speech: createSpeechService(settings, logger),
     vision:
       settings.VISION_URL && settings.VISION_MODEL
         ? createChatVisionService({

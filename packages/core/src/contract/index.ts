@@ -12,6 +12,7 @@ import { describingContract } from "./describing";
 import { exportContract } from "./exports";
 import { lotContract } from "./lots";
 import { photoContract } from "./photos";
+import { speechContract } from "./speech";
 import { syncContract } from "./sync";
 
 /** The outbox replays a change by calling `contract[entity][operation]`. */
@@ -28,6 +29,7 @@ export const contract = {
   export: exportContract,
   lot: lotContract,
   photo: photoContract,
+  speech: speechContract,
   sync: syncContract,
 };
 
