@@ -6,6 +6,13 @@ const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: "Expected an http:// or https:// URL" })
   .overwrite(url => url.replace(/\/+$/, ""));
 
+const S3_SETTING_NAMES = [
+  "S3_ENDPOINT",
+  "S3_BUCKET",
+  "S3_ACCESS_KEY_ID",
+  "S3_SECRET_ACCESS_KEY",
+] as const;
+
 const settingsSchema = z
   .object({
     DATABASE_URL: z.url({
@@ -28,10 +35,21 @@ const settingsSchema = z
     ),
     SPEECH_URL: httpUrlSchema.optional(),
     SPEECH_API_KEY: z.string().optional(),
+    S3_ENDPOINT: httpUrlSchema.optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_REGION: z.string().default("us-east-1"),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     VISION_URL: httpUrlSchema.optional(),
     VISION_MODEL: z.string().optional(),
     VISION_API_KEY: z.string().optional(),
   })
+  .refine(
+    settings =>
+      S3_SETTING_NAMES.every(name => settings[name]) ||
+      S3_SETTING_NAMES.every(name => !settings[name]),
+    `Set all of ${S3_SETTING_NAMES.join(", ")}, or none`,
+  )
   .refine(settings => !settings.VISION_URL || settings.VISION_MODEL, {
     path: ["VISION_MODEL"],
     error: "Required when VISION_URL is set",

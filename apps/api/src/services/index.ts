@@ -4,6 +4,7 @@ import type { Settings } from "@/api/settings";
 
 import { createDiskMediaStore } from "./media/disk-media-store";
 import type { MediaStore } from "./media/media-store";
+import { createS3MediaStore } from "./media/s3-media-store";
 import { createSpeechService } from "./speech";
 import type { SpeechService } from "./speech/speech-service";
 import { createChatVisionService } from "./vision/chat-vision-service";
@@ -24,7 +25,9 @@ export function createServices(settings: Settings): Services {
   return {
     settings,
     logger,
-    media: createDiskMediaStore(settings.MEDIA_DIR),
+    media: settings.S3_BUCKET
+      ? createS3MediaStore(settings)
+      : createDiskMediaStore(settings.MEDIA_DIR),
     speech: createSpeechService(settings, logger),
     vision:
       settings.VISION_URL && settings.VISION_MODEL
