@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+type ProgressBarProps = { label: string; value: number; max: number };
+
+export function ProgressBar({
+  label,
+  value,
+  max,
+}: ProgressBarProps): ReactNode {
+  const percent = max > 0 ? Math.min(100, (100 * value) / max) : 0;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      className="h-1.5 overflow-hidden rounded-full bg-tint"
+    >
+      <View
+        className="h-full rounded-full bg-primary"
+        style={{ width: `${percent}%` }}
+      />
+    </View>
+  );
+}
