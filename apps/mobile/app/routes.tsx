@@ -11,6 +11,8 @@ import { AuctionsScreen } from "./auctions";
 import { CameraScreen } from "./camera";
 import { ExportScreen } from "./export";
 import { LotScreen } from "./lot";
+import { PhotoEditorScreen } from "./photo-editor";
+import { PhotosScreen } from "./photos";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { SignUpScreen } from "./sign-up";
@@ -47,6 +49,13 @@ export const RootStack = createNativeStackNavigator({
         Camera: { screen: CameraScreen, linking: "auction/:auctionId/camera" },
         Export: { screen: ExportScreen, linking: "auction/:auctionId/export" },
         Lot: { screen: LotScreen, linking: "auction/:auctionId/lot/:lotId" },
+        Photos: { screen: PhotosScreen, linking: "auction/:auctionId/photos" },
+        PhotoEditor: {
+          screen: PhotoEditorScreen,
+          linking: "auction/:auctionId/photo/:photoId",
+          // The back swipe on iOS would compete with dragging the frame.
+          options: { gestureEnabled: false },
+        },
       },
     },
     SignedOut: {

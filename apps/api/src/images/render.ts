@@ -4,8 +4,7 @@ import sharp, { type Metadata, type Sharp } from "sharp";
 import { type ApiError, createApiError } from "@lotwright/core/errors";
 import { MAX_PHOTO_MEGAPIXELS } from "@lotwright/core/media";
 import {
-  getCropRectangle,
-  getRotatedSize,
+  getRenderPlan,
   type PhotoEdit,
   type Size,
 } from "@lotwright/core/photo-geometry";
@@ -86,27 +85,13 @@ export async function renderJpeg(
   edit: PhotoEdit,
   maxEdge?: number,
 ): Promise<Buffer> {
-  const sourceSize = await readUprightSize(source);
-  const sourceRegion = getCropRectangle(sourceSize, edit);
-  const scale = maxEdge
-    ? Math.min(1, maxEdge / Math.max(sourceRegion.width, sourceRegion.height))
-    : 1;
-  const scaledSize = {
-    width: Math.max(1, Math.round(sourceSize.width * scale)),
-    height: Math.max(1, Math.round(sourceSize.height * scale)),
-  };
-  const { left, top, width, height } = getCropRectangle(scaledSize, edit);
+  const { scaledSize, region } = getRenderPlan(await readUprightSize(source), edit, maxEdge);
 
   // Resizing before extracting lets the JPEG decoder shrink on load.
   return openImage(source)
     .rotate(edit.rotation)
-    .resize({ ...getRotatedSize(scaledSize, edit.rotation), fit: "fill" })
-    .extract({
-      left,
-      top,
-      width: Math.min(width, maxEdge ?? width),
-      height: Math.min(height, maxEdge ?? height),
-    })
+    .resize({ ...scaledSize, fit: "fill" })
+    .extract(region)
     .flatten({ background: "white" })
     .jpeg({ quality: maxEdge ? RESIZED_QUALITY : FULL_SIZE_QUALITY })
     .toBuffer();

@@ -1,25 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { Pressable, ScrollView } from "react-native";
+import { Pressable } from "react-native";
 
 import type { Lot } from "@lotwright/core/entities/lot";
 import type { Photo } from "@lotwright/core/entities/photo";
-import { PhotoImage } from "@/components/photos/photo-image";
+import { MovePhotosDialog } from "@/components/photos/move-photos-dialog";
+import { SortableStrip } from "@/components/photos/sortable-strip";
 import { PhotoOverflowDialog } from "@/components/photos/photo-overflow-dialog";
-import { Badge, type BadgeProps } from "@/components/ui/badge";
+import type { BadgeProps } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Menu } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import {
   addPhoto,
-  deletePhoto,
+  deletePhotos,
+  reorderPhoto,
   showPhotoSaveError,
 } from "@/lib/catalog/photo-actions";
 import { pickPhotos } from "@/lib/device/pick-photos";
 import { useWritePermission } from "@/lib/session/hooks";
 import { useRows } from "@/lib/sync/hooks";
-
-const TILE_CLASSES = "size-[88px] tablet:size-40";
 
 const UPLOAD_BADGES: Record<Photo["uploadState"], BadgeProps | null> = {
   pending: { label: "Waiting", tone: "overlay" },
@@ -27,55 +27,6 @@ const UPLOAD_BADGES: Record<Photo["uploadState"], BadgeProps | null> = {
   failed: { label: "Failed", tone: "danger" },
   uploaded: null,
 };
-
-function PhotoTile({
-  photo,
-  index,
-  canEdit,
-}: {
-  photo: Photo;
-  index: number;
-  canEdit: boolean;
-}): ReactNode {
-  const label = `Photo ${index + 1}`;
-  const uploadBadge = UPLOAD_BADGES[photo.uploadState];
-
-  return (
-    <Menu
-      label={label}
-      actions={[
-        {
-          icon: "trash-2",
-          label: "Delete photo",
-          isDestructive: true,
-          onPress: () => deletePhoto(photo.id),
-        },
-      ]}
-      renderTrigger={triggerProps => (
-        <Pressable
-          role="button"
-          aria-label={label}
-          disabled={!canEdit}
-          className="rounded-xl active:opacity-70"
-          {...triggerProps}
-        >
-          <PhotoImage photo={photo} className={TILE_CLASSES}>
-            {uploadBadge && (
-              <Badge {...uploadBadge} className="absolute top-1.5 right-1.5" />
-            )}
-            {index === 0 && (
-              <Badge
-                tone="overlay"
-                label="Cover"
-                className="absolute bottom-1.5 left-1.5"
-              />
-            )}
-          </PhotoImage>
-        </Pressable>
-      )}
-    />
-  );
-}
 
 function AddPhotosTile({ lot }: { lot: Lot }): ReactNode {
   const navigation = useNavigation();
@@ -130,24 +81,29 @@ function AddPhotosTile({ lot }: { lot: Lot }): ReactNode {
 }
 
 export function PhotoStrip({ lot }: { lot: Lot }): ReactNode {
+  const navigation = useNavigation();
   const photos = useRows("photo", "lotId", lot.id);
   const canEdit = useWritePermission("photo.edit", lot.auctionId);
+  const [movingPhoto, setMovingPhoto] = useState<Photo>();
 
   return (
-    <ScrollView
-      horizontal
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-2"
-    >
-      {photos.map((photo, index) => (
-        <PhotoTile
-          key={photo.id}
-          photo={photo}
-          index={index}
-          canEdit={canEdit}
-        />
-      ))}
-      {canEdit && <AddPhotosTile lot={lot} />}
-    </ScrollView>
+    <>
+      <SortableStrip
+        images={photos}
+        isReadOnly={!canEdit}
+        getBadge={photo => UPLOAD_BADGES[photo.uploadState]}
+        getExtraActions={photo => [
+          { icon: "folder-input", label: "Move to another lot…", onPress: () => setMovingPhoto(photo) },
+        ]}
+        onOpen={photoId => navigation.navigate("PhotoEditor", { auctionId: lot.auctionId, photoId })}
+        onReorder={(photoId, targetIndex) => reorderPhoto(lot.id, photoId, targetIndex)}
+        onDelete={photoId => deletePhotos([photoId])}
+      >
+        {canEdit && <AddPhotosTile lot={lot} />}
+      </SortableStrip>
+      {movingPhoto && (
+        <MovePhotosDialog auctionId={lot.auctionId} photos={[movingPhoto]} onClose={() => setMovingPhoto(undefined)} />
+      )}
+    </>
   );
 }

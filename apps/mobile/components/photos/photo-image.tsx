@@ -1,38 +1,15 @@
-import { Image } from "expo-image";
-import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 
-import type { Photo } from "@lotwright/core/entities/photo";
 import { Icon } from "@/components/ui/icon";
 import { mergeClasses } from "@/lib/class-names";
-import { getEngine } from "@/lib/session/workspace";
+import type { EditableImage } from "@/lib/photos/editable-image";
 
-import { type ImageDisplayProps, StoredImage } from "./stored-image";
-
-/** Shows the original of a photo that awaits upload from this device. */
-function LocalImage({
-  photoId,
-  contentFit,
-}: ImageDisplayProps & { photoId: string }): ReactNode {
-  const [uri, setUri] = useState<string | null>(null);
-  useEffect(() => {
-    void getEngine().adapters.fileStorage.getFileUri(photoId).then(setUri);
-  }, [photoId]);
-
-  if (!uri) return <Icon name="cloud-upload" className="text-muted" />;
-  return (
-    <Image
-      accessibilityLabel=""
-      source={{ uri }}
-      contentFit={contentFit}
-      onError={() => setUri(null)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
+import { EditedImage } from "./edited-image";
+import type { ImageDisplayProps } from "./stored-image";
 
 type PhotoImageProps = ImageDisplayProps & {
-  photo: Photo | undefined;
+  photo: EditableImage | undefined;
   className?: string;
   children?: ReactNode;
 };
@@ -51,16 +28,7 @@ export function PhotoImage({
         className,
       )}
     >
-      {!photo && <Icon name="image" className="text-muted" />}
-      {photo?.storageKey ? (
-        <StoredImage
-          image={{ ...photo, storageKey: photo.storageKey }}
-          {...displayProps}
-        />
-      ) : null}
-      {photo && !photo.storageKey && (
-        <LocalImage key={photo.id} photoId={photo.id} {...displayProps} />
-      )}
+      {photo ? <EditedImage image={photo} {...displayProps} /> : <Icon name="image" className="text-muted" />}
       {children}
     </View>
   );

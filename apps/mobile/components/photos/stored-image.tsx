@@ -1,34 +1,20 @@
-import { Image, type ImageContentFit, type ImageSource } from "expo-image";
+import { Image, type ImageContentFit } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import {
-  buildMediaPath,
-  type ImageReference,
-  type RenditionSize,
-} from "@lotwright/core/media";
-import { createSignedUrl } from "@/lib/api/signed-url";
+import type { ImageReference } from "@lotwright/core/media";
+import type { DisplaySize } from "@/lib/photos/device-renditions";
+import { getImageSource } from "@/lib/photos/image-source";
 
 export type ImageDisplayProps = {
-  size?: RenditionSize;
+  size?: DisplaySize;
   contentFit?: ImageContentFit;
 };
 
-/** The cache key omits the signature, so a cached image outlives its URL. */
-export function getImageSource(
-  image: ImageReference,
-  size: RenditionSize,
-): ImageSource {
-  const path = buildMediaPath(image, size);
-  return { uri: createSignedUrl(path), cacheKey: path };
-}
+type StoredImageProps = ImageDisplayProps & { image: ImageReference; onError?: () => void };
 
 /** Fills its parent with a rendition from the server. */
-export function StoredImage({
-  image,
-  size = "thumbnail",
-  contentFit,
-}: ImageDisplayProps & { image: ImageReference }): ReactNode {
+export function StoredImage({ image, size = "thumbnail", contentFit, onError }: StoredImageProps): ReactNode {
   return (
     <Image
       accessibilityLabel=""
@@ -36,6 +22,7 @@ export function StoredImage({
       recyclingKey={image.storageKey}
       cachePolicy="memory-disk"
       contentFit={contentFit}
+      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -2,9 +2,14 @@ import type { Lot } from "@lotwright/core/entities/lot";
 import {
   formatPhotoLimitMessage,
   getAppendSortKey,
+  getReorderPatches,
   MAX_PHOTOS_PER_LOT,
+  type Photo,
 } from "@lotwright/core/entities/photo";
 import type { LocalPhoto } from "@/lib/device/local-photo";
+import { areEditsEqual, createEdit } from "@lotwright/core/photo-geometry";
+import { formatCount } from "@lotwright/core/text";
+import type { ImageEdit } from "@/lib/photos/editable-image";
 import { getEngine } from "@/lib/session/workspace";
 import { showToast, showUndoToast } from "@/lib/toast";
 
@@ -44,8 +49,53 @@ export function showPhotoSaveError(): void {
   });
 }
 
-export function deletePhoto(photoId: string): void {
+function formatPhotoSubject(count: number): string {
+  return count === 1 ? "Photo" : formatCount(count, "photo");
+}
+
+export function deletePhotos(photoIds: readonly string[]): void {
   const { mutations } = getEngine();
-  void mutations.deleteRow("photo", photoId);
-  showUndoToast("Photo deleted", () => mutations.restoreRow("photo", photoId));
+  for (const id of photoIds) void mutations.deleteRow("photo", id);
+  showUndoToast(`${formatPhotoSubject(photoIds.length)} deleted`, () => {
+    for (const id of photoIds) void mutations.restoreRow("photo", id);
+  });
+}
+
+/** Writes the edits that change their photo, and returns the edits that they replaced. */
+export function writePhotoEdits(edits: readonly ImageEdit[]): ImageEdit[] {
+  const { replica, mutations } = getEngine();
+  const previousEdits: ImageEdit[] = [];
+  for (const { id, edit } of edits) {
+    const photo = replica.findRow("photo", id);
+    if (!photo || areEditsEqual(photo, edit)) continue;
+    previousEdits.push({ id, edit: photo });
+    // A crop is relative to its rotation, so both are always written together.
+    void mutations.updateRow("photo", id, createEdit(edit.rotation, edit.crop));
+  }
+  return previousEdits;
+}
+
+export function savePhotoEdits(edits: readonly ImageEdit[]): void {
+  const previousEdits = writePhotoEdits(edits);
+  if (previousEdits.length === 0) return;
+  showUndoToast(`${formatPhotoSubject(previousEdits.length)} saved`, () => writePhotoEdits(previousEdits));
+}
+
+export function reorderPhoto(lotId: string, photoId: string, targetIndex: number): void {
+  const { replica, mutations } = getEngine();
+  const lotPhotos = replica.listRows("photo", "lotId", lotId);
+  for (const { id, sortKey } of getReorderPatches(lotPhotos, photoId, targetIndex))
+    void mutations.updateRow("photo", id, { sortKey });
+}
+
+/** Appends `photos` to `lot`, in the given order. */
+export function movePhotosToLot(photos: readonly Photo[], lot: Pick<Lot, "id" | "lotNumber">): void {
+  const { replica, mutations } = getEngine();
+  const firstSortKey = getAppendSortKey(replica.listRows("photo", "lotId", lot.id));
+  for (const [index, { id }] of photos.entries())
+    void mutations.updateRow("photo", id, { lotId: lot.id, sortKey: firstSortKey + index });
+
+  showUndoToast(`${formatPhotoSubject(photos.length)} moved to lot ${lot.lotNumber}`, () => {
+    for (const { id, lotId, sortKey } of photos) void mutations.updateRow("photo", id, { lotId, sortKey });
+  });
 }

@@ -50,6 +50,23 @@ export function getAppendSortKey(lotPhotos: readonly Photo[]): number {
   return Math.max(0, ...lotPhotos.map(photo => photo.sortKey)) + 1;
 }
 
+type SortedItem = Pick<Photo, "id" | "sortKey">;
+
+/** Returns the `sortKey` writes that move the item with `id` to `targetIndex`. */
+export function getReorderPatches(sortedItems: readonly SortedItem[], id: string, targetIndex: number): SortedItem[] {
+  const otherItems = sortedItems.filter(item => item.id !== id);
+  const nextKey = otherItems[targetIndex]?.sortKey;
+  const lowerBound = otherItems[targetIndex - 1]?.sortKey ?? (nextKey ?? 2) - 2;
+  const upperBound = nextKey ?? lowerBound + 2;
+  const sortKey = (lowerBound + upperBound) / 2;
+  if (lowerBound < sortKey && sortKey < upperBound) return [{ id, sortKey }];
+
+  // Concurrent moves can leave equal keys, which have no value between them.
+  const ids = otherItems.map(item => item.id);
+  ids.splice(targetIndex, 0, id);
+  return ids.map((itemId, index) => ({ id: itemId, sortKey: index + 1 }));
+}
+
 export function formatPhotoLimitMessage(lotNumber: string): string {
   return `Lot ${lotNumber} already has ${MAX_PHOTOS_PER_LOT} photos`;
 }

@@ -1,0 +1,86 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import type { Photo } from "@lotwright/core/entities/photo";
+import { LotTag } from "@/components/lots/lot-tag";
+import { PhotoImage } from "@/components/photos/photo-image";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { PhotoGroup } from "@/lib/catalog/use-photo-groups";
+import { mergeClasses } from "@/lib/class-names";
+import { useLayout } from "@/lib/theme/use-layout";
+
+const LOT_COLUMN_COUNTS = { phone: 1, tablet: 2, desktop: 3 };
+
+type SelectionProps = {
+  canEdit: boolean;
+  selectedIds: ReadonlySet<string>;
+  onToggle: (photos: readonly Photo[]) => void;
+  onPress: (photo: Photo) => void;
+};
+
+type SelectToggleProps = { label: string; isChecked: boolean; onPress: () => void; className?: string };
+
+function SelectToggle({ label, isChecked, onPress, className }: SelectToggleProps): ReactNode {
+  return (
+    <Pressable role="checkbox" aria-label={label} aria-checked={isChecked} onPress={onPress} className={mergeClasses("size-11 items-center justify-center rounded-full active:opacity-70", className)}>
+      <View className={mergeClasses("size-6 items-center justify-center rounded-full border-2", isChecked ? "border-primary bg-primary" : "border-muted bg-card/80")}>
+        {isChecked && <Icon name="check" size={16} className="text-on-primary" />}
+      </View>
+    </Pressable>
+  );
+}
+
+function LotPhotos({ lot, photos, canEdit, selectedIds, onToggle, onPress }: PhotoGroup & SelectionProps): ReactNode {
+  return (
+    <View className="px-3 pb-3">
+      <View className="min-h-11 flex-row items-center gap-2 px-1">
+        <LotTag lotNumber={lot.lotNumber} />
+        <Text variant="strong" numberOfLines={1} className="flex-1">{lot.title || "Untitled lot"}</Text>
+        {canEdit && (
+          <SelectToggle label={`Select lot ${lot.lotNumber}`} isChecked={photos.every(photo => selectedIds.has(photo.id))} onPress={() => onToggle(photos)} />
+        )}
+      </View>
+      <View className="flex-row flex-wrap">
+        {photos.map((photo, index) => {
+          const name = `photo ${index + 1} of lot ${lot.lotNumber}`;
+          const isSelected = selectedIds.has(photo.id);
+          return (
+            <View key={photo.id} className="w-1/3 p-1">
+              <Pressable
+                role="button"
+                aria-label={`Open ${name}`}
+                disabled={!canEdit}
+                onPress={() => onPress(photo)}
+                onLongPress={() => onToggle([photo])}
+                className="rounded-xl hover:opacity-90 active:opacity-70"
+              >
+                <PhotoImage photo={photo} contentFit="contain" className="aspect-square w-full">
+                  {isSelected && <View className="absolute inset-0 rounded-xl border-[3px] border-primary" />}
+                </PhotoImage>
+              </Pressable>
+              {canEdit && <SelectToggle label={`Select ${name}`} isChecked={isSelected} onPress={() => onToggle([photo])} className="absolute top-1 right-1" />}
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function PhotoGrid({ groups, ...selectionProps }: SelectionProps & { groups: PhotoGroup[] }): ReactNode {
+  const columnCount = LOT_COLUMN_COUNTS[useLayout()];
+  return (
+    <View className="flex-1 tablet:px-2">
+      <FlashList
+        data={groups}
+        numColumns={columnCount}
+        keyExtractor={group => group.lot.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: 40 }}
+        renderItem={({ item: group }) => <LotPhotos {...group} {...selectionProps} />}
+      />
+    </View>
+  );
+}
