@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import type { BrowserContextOptions } from "@playwright/test";
+
 import { type ApiClient, createApiClient } from "@lotwright/core/api-client";
 import type { Session } from "@lotwright/core/contract/accounts";
 import type { Role } from "@lotwright/core/permissions";
@@ -62,4 +64,19 @@ export async function createColleague(
       }),
   );
   return attachClient(server, await createSession(database, member));
+}
+
+/** Returns the Playwright storage state of a browser that is signed in as `user`. */
+export function createStorageState(
+  server: RunningServer,
+  user: TestUser,
+): BrowserContextOptions["storageState"] {
+  const session = {
+    name: "session.v1",
+    value: JSON.stringify({ ...user, api: undefined }),
+  };
+  return {
+    cookies: [],
+    origins: [{ origin: server.url, localStorage: [session] }],
+  };
 }

@@ -2,7 +2,10 @@ import { test as baseTest, expect } from "@playwright/test";
 
 import { startModelServer } from "@lotwright/dev/testing/model-server";
 import { startTestServer } from "@lotwright/dev/testing/test-server";
-import { createAdmin } from "@lotwright/dev/testing/test-users";
+import {
+  createAdmin,
+  createStorageState,
+} from "@lotwright/dev/testing/test-users";
 
 export { expect };
 
@@ -54,20 +57,9 @@ export const test = baseTest.extend({
     const problems = [];
 
     await use(async (user, path = "/", contextOptions = {}) => {
-      const localStorage = user
-        ? [
-            {
-              name: "session.v1",
-              value: JSON.stringify({ ...user, api: undefined }),
-            },
-          ]
-        : [];
       const context = await browser.newContext({
         permissions: ["camera", "microphone"],
-        storageState: {
-          cookies: [],
-          origins: [{ origin: server.url, localStorage }],
-        },
+        storageState: user ? createStorageState(server, user) : undefined,
         ...contextOptions,
       });
       contexts.push(context);

@@ -82,7 +82,9 @@ export function areEditsEqual(left: PhotoEdit, right: PhotoEdit): boolean {
 /** Builds an edit, in which a crop of the whole image is stored as null. */
 export function createEdit(rotation: Rotation, crop: Crop | null): PhotoEdit {
   const uncroppedEdit = { rotation, crop: null };
-  return areEditsEqual({ rotation, crop }, uncroppedEdit) ? uncroppedEdit : { rotation, crop };
+  return areEditsEqual({ rotation, crop }, uncroppedEdit)
+    ? uncroppedEdit
+    : { rotation, crop };
 }
 
 /** Rotates clockwise by `degrees`, a multiple of 90. The crop keeps its pixels. */
@@ -90,17 +92,32 @@ export function rotateEdit(edit: PhotoEdit, degrees: number): PhotoEdit {
   const clockwiseDegrees = ((degrees % 360) + 360) % 360;
   let { crop } = edit;
   for (let angle = 0; crop && angle < clockwiseDegrees; angle += 90)
-    crop = { x: Math.max(0, 1 - crop.y - crop.h), y: crop.x, w: crop.h, h: crop.w };
-  return { rotation: rotationSchema.parse((edit.rotation + clockwiseDegrees) % 360), crop };
+    crop = {
+      x: Math.max(0, 1 - crop.y - crop.h),
+      y: crop.x,
+      w: crop.h,
+      h: crop.w,
+    };
+  return {
+    rotation: rotationSchema.parse((edit.rotation + clockwiseDegrees) % 360),
+    crop,
+  };
 }
 
 /** After the rotation, a renderer resizes to `scaledSize` and extracts `region`. */
 type RenderPlan = { scaledSize: Size; region: PixelRectangle };
 
 /** Plans a rendition within `maxEdge`, for the server and the device alike. */
-export function getRenderPlan(uprightSize: Size, edit: PhotoEdit, maxEdge = Number.POSITIVE_INFINITY): RenderPlan {
+export function getRenderPlan(
+  uprightSize: Size,
+  edit: PhotoEdit,
+  maxEdge = Number.POSITIVE_INFINITY,
+): RenderPlan {
   const fullRegion = getCropRectangle(uprightSize, edit);
-  const scale = Math.min(1, maxEdge / Math.max(fullRegion.width, fullRegion.height));
+  const scale = Math.min(
+    1,
+    maxEdge / Math.max(fullRegion.width, fullRegion.height),
+  );
   const scaledSize = {
     width: Math.max(1, Math.round(uprightSize.width * scale)),
     height: Math.max(1, Math.round(uprightSize.height * scale)),
@@ -108,6 +125,10 @@ export function getRenderPlan(uprightSize: Size, edit: PhotoEdit, maxEdge = Numb
   const region = getCropRectangle(scaledSize, edit);
   return {
     scaledSize: getRotatedSize(scaledSize, edit.rotation),
-    region: { ...region, width: Math.min(region.width, maxEdge), height: Math.min(region.height, maxEdge) },
+    region: {
+      ...region,
+      width: Math.min(region.width, maxEdge),
+      height: Math.min(region.height, maxEdge),
+    },
   };
 }

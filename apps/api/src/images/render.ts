@@ -85,7 +85,11 @@ export async function renderJpeg(
   edit: PhotoEdit,
   maxEdge?: number,
 ): Promise<Buffer> {
-  const { scaledSize, region } = getRenderPlan(await readUprightSize(source), edit, maxEdge);
+  const { scaledSize, region } = getRenderPlan(
+    await readUprightSize(source),
+    edit,
+    maxEdge,
+  );
 
   // Resizing before extracting lets the JPEG decoder shrink on load.
   return openImage(source)

@@ -5,7 +5,9 @@ import { AuctionGate } from "@/components/auctions/auction-gate";
 
 import { PhotoBrowser } from "./_/photo-browser";
 
-export function PhotosScreen({ route }: StaticScreenProps<{ auctionId: string }>): ReactNode {
+export function PhotosScreen({
+  route,
+}: StaticScreenProps<{ auctionId: string }>): ReactNode {
   return (
     <AuctionGate auctionId={route.params.auctionId}>
       {auction => <PhotoBrowser auctionId={auction.id} />}

@@ -26,7 +26,13 @@ type CropEditorProps = FilmstripProps & {
 };
 
 /** A full-window editor for any list of images. It stores nothing itself. */
-export function CropEditor({ onSave, onSetCover, onDelete, onClose, ...filmstripProps }: CropEditorProps): ReactNode {
+export function CropEditor({
+  onSave,
+  onSetCover,
+  onDelete,
+  onClose,
+  ...filmstripProps
+}: CropEditorProps): ReactNode {
   const { image, group, previousGroup, nextGroup, onSelect } = filmstripProps;
   const { images } = group;
   const isDesktop = useLayout() === "desktop";
@@ -54,7 +60,8 @@ export function CropEditor({ onSave, onSetCover, onDelete, onClose, ...filmstrip
   }
 
   function deleteImage(): void {
-    const adjacentImage = images[index + 1] ?? images[index - 1] ?? nextImage ?? previousImage;
+    const adjacentImage =
+      images[index + 1] ?? images[index - 1] ?? nextImage ?? previousImage;
     commands.discardDraft();
     if (adjacentImage) onSelect(adjacentImage.id);
     else onClose();
@@ -88,7 +95,12 @@ export function CropEditor({ onSave, onSetCover, onDelete, onClose, ...filmstrip
     <BlackScreen>
       <View className="flex-row items-center gap-2 px-4 pt-4 desktop:border-line desktop:border-b desktop:pb-4">
         <IconButton icon="x" label="Cancel" onPress={discardAndClose} />
-        <Text role="heading" variant="heading" numberOfLines={1} className="flex-1 text-center tabular-nums">
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          className="flex-1 text-center tabular-nums"
+        >
           {`${group.label} · ${index + 1} of ${images.length}`}
         </Text>
         <Button variant="primary" label="Done" onPress={saveAndClose} />
@@ -96,15 +108,30 @@ export function CropEditor({ onSave, onSetCover, onDelete, onClose, ...filmstrip
       <View className="flex-1 flex-row">
         <View className="flex-1">
           {hasKnownSize(image) ? (
-            <CropStage key={image.id} image={image} commands={commands} isComparing={isComparing} />
+            <CropStage
+              key={image.id}
+              image={image}
+              commands={commands}
+              isComparing={isComparing}
+            />
           ) : (
-            <EmptyState icon="cloud-upload" title="Waiting for upload" message="This device cannot open this kind of photo. You can crop it once it has uploaded." />
+            <EmptyState
+              icon="cloud-upload"
+              title="Waiting for upload"
+              message="This device cannot open this kind of photo. You can crop it once it has uploaded."
+            />
           )}
           {!isDesktop && <View className="px-4 pt-2">{tools}</View>}
-          <Filmstrip {...filmstripProps} />
+          <Filmstrip
+            {...filmstripProps}
+            image={{ ...image, ...commands.history.present }}
+          />
         </View>
         {isDesktop && (
-          <ScrollView className="w-80 grow-0 border-line border-l" contentContainerClassName="gap-5 p-5">
+          <ScrollView
+            className="w-80 grow-0 border-line border-l"
+            contentContainerClassName="gap-5 p-5"
+          >
             {tools}
             <ShortcutLegend />
           </ScrollView>
@@ -113,7 +140,10 @@ export function CropEditor({ onSave, onSetCover, onDelete, onClose, ...filmstrip
       {nextImage && (
         // Loads the next image ahead, so that it opens sharp.
         <View className="absolute size-px opacity-0">
-          <EditedImage image={{ ...nextImage, ...IDENTITY_EDIT }} size="screen" />
+          <EditedImage
+            image={{ ...nextImage, ...IDENTITY_EDIT }}
+            size="screen"
+          />
         </View>
       )}
     </BlackScreen>

@@ -61,9 +61,16 @@ export function ShortcutLegend(): ReactNode {
     <View className="gap-1.5 border-line border-t pt-4">
       {Object.entries(KEYS_BY_DESCRIPTION).map(([description, keys]) => (
         <View key={description} className="flex-row items-center gap-1">
-          <Text variant="caption" className="flex-1">{description}</Text>
+          <Text variant="caption" className="flex-1">
+            {description}
+          </Text>
           {keys.split(" ").map(key => (
-            <Text key={key} className="min-w-6 rounded-md bg-tint px-1.5 py-0.5 text-center font-semibold text-xs">{key}</Text>
+            <Text
+              key={key}
+              className="min-w-6 rounded-md bg-tint px-1.5 py-0.5 text-center font-semibold text-xs"
+            >
+              {key}
+            </Text>
           ))}
         </View>
       ))}

@@ -1,10 +1,31 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from "react-native-reanimated";
 
-import { createViewport, type Viewport, zoomViewport } from "@lotwright/core/crop/viewport";
-import { createEdit, getRotatedSize, IDENTITY_EDIT, type PhotoEdit, type Size } from "@lotwright/core/photo-geometry";
+import {
+  createViewport,
+  type Viewport,
+  zoomViewport,
+} from "@lotwright/core/crop/viewport";
+import {
+  createEdit,
+  getRotatedSize,
+  IDENTITY_EDIT,
+  type PhotoEdit,
+  type Size,
+} from "@lotwright/core/photo-geometry";
 import { EditedImage } from "@/components/photos/edited-image";
 import { Badge } from "@/components/ui/badge";
 import { useWheelZoom } from "@/lib/device/use-wheel-zoom";
@@ -20,17 +41,31 @@ const STAGE_PADDING = 20;
 const ROTATION_DURATION_MS = 240;
 
 function getStageSize({ width, height }: Size): Size {
-  return { width: Math.max(1, width - 2 * STAGE_PADDING), height: Math.max(1, height - 2 * STAGE_PADDING) };
+  return {
+    width: Math.max(1, width - 2 * STAGE_PADDING),
+    height: Math.max(1, height - 2 * STAGE_PADDING),
+  };
 }
 
 function animateBetween(startValue: number, endValue: number): number {
-  return withSequence(withTiming(startValue, { duration: 0 }), withTiming(endValue, { duration: ROTATION_DURATION_MS }));
+  return withSequence(
+    withTiming(startValue, { duration: 0 }),
+    withTiming(endValue, { duration: ROTATION_DURATION_MS }),
+  );
 }
 
-type CropStageProps = { image: EditableImage; commands: CropCommands; isComparing: boolean };
+type CropStageProps = {
+  image: EditableImage;
+  commands: CropCommands;
+  isComparing: boolean;
+};
 
 /** The image under its crop frame. Gestures reach React only when they end. */
-export function CropStage({ image, commands, isComparing }: CropStageProps): ReactNode {
+export function CropStage({
+  image,
+  commands,
+  isComparing,
+}: CropStageProps): ReactNode {
   const stageRef = useRef<View>(null);
   const [layoutSize, setLayoutSize] = useState<Size>({ width: 0, height: 0 });
   const center = { x: layoutSize.width / 2, y: layoutSize.height / 2 };
@@ -52,21 +87,37 @@ export function CropStage({ image, commands, isComparing }: CropStageProps): Rea
     if (previous.rotation === next.rotation) return;
 
     // The new layout starts rotated and scaled like the previous one.
-    const shortestAngle = ((previous.rotation - next.rotation + 540) % 360) - 180;
-    const previousWidth = getRotatedSize(previous.fittedSize, previous.rotation).width;
+    const shortestAngle =
+      ((previous.rotation - next.rotation + 540) % 360) - 180;
+    const previousWidth = getRotatedSize(
+      previous.fittedSize,
+      previous.rotation,
+    ).width;
     const nextWidth = getRotatedSize(next.fittedSize, next.rotation).width;
-    transitionDegrees.set(animateBetween(transitionDegrees.get() + shortestAngle, 0));
-    transitionScale.set(animateBetween((transitionScale.get() * previousWidth) / nextWidth, 1));
+    transitionDegrees.set(
+      animateBetween(transitionDegrees.get() + shortestAngle, 0),
+    );
+    transitionScale.set(
+      animateBetween((transitionScale.get() * previousWidth) / nextWidth, 1),
+    );
   });
   useEffect(() => showEdit(edit, layoutSize), [edit, layoutSize]);
 
-  function commitViewport({ rotation, crop }: Viewport, source: "gesture" | "wheel" = "gesture"): void {
+  function commitViewport(
+    { rotation, crop }: Viewport,
+    source: "gesture" | "wheel" = "gesture",
+  ): void {
     const nextEdit = createEdit(rotation, crop);
     gestureEdits.add(nextEdit);
     commands.applyEdit(nextEdit, source);
   }
 
-  const gesture = useCropGesture(viewport, center, commands.ratio, commitViewport);
+  const gesture = useCropGesture(
+    viewport,
+    center,
+    commands.ratio,
+    commitViewport,
+  );
   useWheelZoom(stageRef, factor => {
     const zoomedViewport = zoomViewport(viewport.get(), factor);
     viewport.set(zoomedViewport);
@@ -74,12 +125,23 @@ export function CropStage({ image, commands, isComparing }: CropStageProps): Rea
   });
 
   const transitionStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${transitionDegrees.get()}deg` }, { scale: transitionScale.get() }],
+    transform: [
+      { rotate: `${transitionDegrees.get()}deg` },
+      { scale: transitionScale.get() },
+    ],
   }));
   const imageStyle = useAnimatedStyle(() => {
     const { pan, zoom, rotation, fittedSize } = viewport.get();
-    const scale = (zoom * getRotatedSize(fittedSize, rotation).width) / baseSize.width;
-    return { transform: [{ translateX: pan.x }, { translateY: pan.y }, { rotate: `${rotation}deg` }, { scale }] };
+    const scale =
+      (zoom * getRotatedSize(fittedSize, rotation).width) / baseSize.width;
+    return {
+      transform: [
+        { translateX: pan.x },
+        { translateY: pan.y },
+        { rotate: `${rotation}deg` },
+        { scale },
+      ],
+    };
   });
 
   return (
@@ -88,7 +150,9 @@ export function CropStage({ image, commands, isComparing }: CropStageProps): Rea
         <View collapsable={false} className="flex-1">
           <View
             ref={stageRef}
-            onLayout={({ nativeEvent: { layout } }) => setLayoutSize({ width: layout.width, height: layout.height })}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayoutSize({ width: layout.width, height: layout.height })
+            }
             className="flex-1 overflow-hidden"
           >
             <Animated.View style={[StyleSheet.absoluteFill, transitionStyle]}>
@@ -96,17 +160,38 @@ export function CropStage({ image, commands, isComparing }: CropStageProps): Rea
                 <Animated.View style={[baseSize, imageStyle]}>
                   {/* The cached thumbnail shows until the screen-sized copy has loaded. */}
                   {(["thumbnail", "screen"] as const).map(size => (
-                    <EditedImage key={size} image={{ ...image, ...IDENTITY_EDIT }} size={size} contentFit="fill" />
+                    <EditedImage
+                      key={size}
+                      image={{ ...image, ...IDENTITY_EDIT }}
+                      size={size}
+                      contentFit="fill"
+                    />
                   ))}
                 </Animated.View>
               </View>
-              {!isComparing && <CropFrame viewport={viewport} center={center} commands={commands} />}
+              {!isComparing && (
+                <CropFrame
+                  viewport={viewport}
+                  center={center}
+                  commands={commands}
+                />
+              )}
             </Animated.View>
-            {isComparing && <Badge tone="overlay" label="Original photo" className="mt-7 self-center" />}
+            {isComparing && (
+              <Badge
+                tone="overlay"
+                label="Original photo"
+                className="mt-7 self-center"
+              />
+            )}
           </View>
         </View>
       </GestureDetector>
-      <OutputSize viewport={viewport} width={image.width} height={image.height} />
+      <OutputSize
+        viewport={viewport}
+        width={image.width}
+        height={image.height}
+      />
     </View>
   );
 }

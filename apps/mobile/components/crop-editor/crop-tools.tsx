@@ -4,7 +4,11 @@ import { Pressable, View } from "react-native";
 import { chunkItems } from "@lotwright/core/collections";
 import { CROP_SHAPES } from "@lotwright/core/crop/shapes";
 import { areEditsEqual, IDENTITY_EDIT } from "@lotwright/core/photo-geometry";
-import { Button, IconButton, PRESS_FEEDBACK_CLASSES } from "@/components/ui/button";
+import {
+  Button,
+  IconButton,
+  PRESS_FEEDBACK_CLASSES,
+} from "@/components/ui/button";
 import { type Action, Menu } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import { TileButton } from "@/components/ui/tile-button";
@@ -16,7 +20,11 @@ import type { CropCommands } from "./use-crop-commands";
 
 function ShapePicker({ commands }: { commands: CropCommands }): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Shape" className="flex-row flex-wrap gap-x-1.5">
+    <View
+      role="radiogroup"
+      aria-label="Shape"
+      className="flex-row flex-wrap gap-x-1.5"
+    >
       {CROP_SHAPES.map(shape => {
         const isSelected = shape === commands.shape;
         return (
@@ -25,10 +33,23 @@ function ShapePicker({ commands }: { commands: CropCommands }): ReactNode {
             role="radio"
             aria-checked={isSelected}
             onPress={() => commands.selectShape(shape)}
-            className={mergeClasses("min-h-11 min-w-11 grow justify-center rounded-full desktop:basis-1/4", PRESS_FEEDBACK_CLASSES)}
+            className={mergeClasses(
+              "min-h-11 min-w-11 grow justify-center rounded-full desktop:basis-1/4",
+              PRESS_FEEDBACK_CLASSES,
+            )}
           >
-            <View className={mergeClasses("items-center rounded-full p-2", isSelected ? "bg-white" : "bg-tint")}>
-              <Text variant="label" className={isSelected ? "text-black" : "text-white"}>{shape}</Text>
+            <View
+              className={mergeClasses(
+                "items-center rounded-full p-2",
+                isSelected ? "bg-white" : "bg-tint",
+              )}
+            >
+              <Text
+                variant="label"
+                className={isSelected ? "text-black" : "text-white"}
+              >
+                {shape}
+              </Text>
             </View>
           </Pressable>
         );
@@ -46,15 +67,39 @@ type CropToolsProps = {
   onDelete: () => void;
 };
 
-export function CropTools({ commands, isCover, hasOtherImages, onCompare, onSetCover, onDelete }: CropToolsProps): ReactNode {
+export function CropTools({
+  commands,
+  isCover,
+  hasOtherImages,
+  onCompare,
+  onSetCover,
+  onDelete,
+}: CropToolsProps): ReactNode {
   const layout = useLayout();
   const { past, present, future } = commands.history;
   const isUnedited = areEditsEqual(present, IDENTITY_EDIT);
   const tiles: Action[] = [
-    { icon: "rotate-ccw", label: "Left", onPress: () => commands.rotateImage(-90) },
-    { icon: "rotate-cw", label: "Right", onPress: () => commands.rotateImage(90) },
-    { icon: "wand-sparkles", label: layout === "phone" ? "Auto" : "Auto crop", onPress: commands.runAutoCrop },
-    { icon: "maximize", label: "Reset", disabled: isUnedited, onPress: commands.resetEdit },
+    {
+      icon: "rotate-ccw",
+      label: "Left",
+      onPress: () => commands.rotateImage(-90),
+    },
+    {
+      icon: "rotate-cw",
+      label: "Right",
+      onPress: () => commands.rotateImage(90),
+    },
+    {
+      icon: "wand-sparkles",
+      label: layout === "phone" ? "Auto" : "Auto crop",
+      onPress: commands.runAutoCrop,
+    },
+    {
+      icon: "maximize",
+      label: "Reset",
+      disabled: isUnedited,
+      onPress: commands.resetEdit,
+    },
     { icon: "star", label: "Cover", disabled: isCover, onPress: onSetCover },
     { icon: "trash-2", label: "Delete", onPress: onDelete },
   ];
@@ -62,8 +107,20 @@ export function CropTools({ commands, isCover, hasOtherImages, onCompare, onSetC
   return (
     <View className="w-full max-w-xl gap-1.5 self-center desktop:gap-3">
       <View className="flex-row flex-wrap gap-1.5 desktop:gap-y-3">
-        <IconButton icon="undo-2" label="Undo edit" disabled={past.length === 0} onPress={commands.undoEdit} className="desktop:grow" />
-        <IconButton icon="redo-2" label="Redo edit" disabled={future.length === 0} onPress={commands.redoEdit} className="desktop:grow" />
+        <IconButton
+          icon="undo-2"
+          label="Undo edit"
+          disabled={past.length === 0}
+          onPress={commands.undoEdit}
+          className="desktop:grow"
+        />
+        <IconButton
+          icon="redo-2"
+          label="Redo edit"
+          disabled={future.length === 0}
+          onPress={commands.redoEdit}
+          className="desktop:grow"
+        />
         <IconButton
           icon="square-split-horizontal"
           label="Hold to compare"
@@ -75,10 +132,19 @@ export function CropTools({ commands, isCover, hasOtherImages, onCompare, onSetC
         <Menu
           label="Adjust frame"
           actions={listFrameActions(commands)}
-          renderTrigger={triggerProps => <IconButton icon="move" label="Adjust frame" className="desktop:grow" {...triggerProps} />}
+          renderTrigger={triggerProps => (
+            <IconButton
+              icon="move"
+              label="Adjust frame"
+              className="desktop:grow"
+              {...triggerProps}
+            />
+          )}
         />
         <Button
-          label={layout === "phone" ? "Apply to all" : "Apply to all in this lot"}
+          label={
+            layout === "phone" ? "Apply to all" : "Apply to all in this lot"
+          }
           aria-label="Apply to all in this lot"
           disabled={!hasOtherImages}
           onPress={commands.applyToAll}
@@ -89,7 +155,9 @@ export function CropTools({ commands, isCover, hasOtherImages, onCompare, onSetC
       <View className="gap-1.5">
         {chunkItems(tiles, layout === "desktop" ? 3 : tiles.length).map(row => (
           <View key={row[0]?.label} className="flex-row gap-1.5">
-            {row.map(tile => <TileButton key={tile.label} {...tile} />)}
+            {row.map(tile => (
+              <TileButton key={tile.label} {...tile} />
+            ))}
           </View>
         ))}
       </View>

@@ -21,7 +21,10 @@ export type FilmstripProps = {
   onSelect: (imageId: string) => void;
 };
 
-type GroupButtonProps = Pick<FilmstripProps, "onSelect"> & { group?: ImageGroup; icon: IconName };
+type GroupButtonProps = Pick<FilmstripProps, "onSelect"> & {
+  group?: ImageGroup;
+  icon: IconName;
+};
 
 function GroupButton({ group, icon, onSelect }: GroupButtonProps): ReactNode {
   const firstImage = group?.images[0];
@@ -34,23 +37,37 @@ function GroupButton({ group, icon, onSelect }: GroupButtonProps): ReactNode {
       className="min-h-14 w-14 items-center justify-center rounded-xl hover:bg-tint active:bg-tint"
     >
       <Icon name={icon} />
-      <Text numberOfLines={1} className="font-semibold text-muted text-xs">{group.label}</Text>
+      <Text numberOfLines={1} className="font-semibold text-muted text-xs">
+        {group.label}
+      </Text>
     </Pressable>
   );
 }
 
-export function Filmstrip({ group, previousGroup, nextGroup, image, onSelect }: FilmstripProps): ReactNode {
+export function Filmstrip({
+  group,
+  previousGroup,
+  nextGroup,
+  image,
+  onSelect,
+}: FilmstripProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [visibleWidth, setVisibleWidth] = useState(0);
   const activeIndex = group.images.findIndex(({ id }) => id === image.id);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, (activeIndex + 0.5) * TILE_EDGE - visibleWidth / 2) });
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, (activeIndex + 0.5) * TILE_EDGE - visibleWidth / 2),
+    });
   }, [activeIndex, visibleWidth]);
 
   return (
     <View className="flex-row items-center gap-1 p-2 tablet:p-4">
-      <GroupButton group={previousGroup} icon="chevron-left" onSelect={onSelect} />
+      <GroupButton
+        group={previousGroup}
+        icon="chevron-left"
+        onSelect={onSelect}
+      />
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -71,7 +88,11 @@ export function Filmstrip({ group, previousGroup, nextGroup, image, onSelect }: 
             )}
             style={{ width: TILE_EDGE, height: TILE_EDGE }}
           >
-            <PhotoImage photo={tileImage} className="flex-1" />
+            <PhotoImage
+              photo={index === activeIndex ? image : tileImage}
+              isDraft={index === activeIndex}
+              className="flex-1"
+            />
           </Pressable>
         ))}
       </ScrollView>

@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import Animated, { type SharedValue, useAnimatedProps, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
+import Animated, {
+  type SharedValue,
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+} from "react-native-reanimated";
 
 import { isTooSmallToList } from "@lotwright/core/crop/frame";
 import type { Viewport } from "@lotwright/core/crop/viewport";
@@ -9,17 +14,32 @@ import { PALETTES } from "@/styles/tokens";
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
-const [NORMAL_COLOR, WARNING_COLOR] = [PALETTES.black.muted, PALETTES.black.warning].map(
-  channels => `hsl(${channels.replaceAll(" ", ", ")})`,
-);
+const [NORMAL_COLOR, WARNING_COLOR] = [
+  PALETTES.black.muted,
+  PALETTES.black.warning,
+].map(channels => `hsl(${channels.replaceAll(" ", ", ")})`);
 
 const styles = StyleSheet.create({
-  text: { minHeight: 24, padding: 0, textAlign: "center", fontFamily: "Inter_400Regular", fontSize: 13, fontVariant: ["tabular-nums"], pointerEvents: "none" },
+  text: {
+    minHeight: 24,
+    padding: 0,
+    textAlign: "center",
+    fontFamily: "Inter_400Regular",
+    fontSize: 13,
+    fontVariant: ["tabular-nums"],
+    pointerEvents: "none",
+  },
 });
 
 /** The crop's size in pixels. A text input, since its text can change without a React render. */
-export function OutputSize({ viewport, width, height }: Size & { viewport: SharedValue<Viewport> }): ReactNode {
-  const outputSize = useDerivedValue(() => getCropRectangle({ width, height }, viewport.get()));
+export function OutputSize({
+  viewport,
+  width,
+  height,
+}: Size & { viewport: SharedValue<Viewport> }): ReactNode {
+  const outputSize = useDerivedValue(() =>
+    getCropRectangle({ width, height }, viewport.get()),
+  );
   const animatedProps = useAnimatedProps(() => {
     const size = outputSize.get();
     const warning = isTooSmallToList(size) ? " · Too small to list" : "";
@@ -30,5 +50,13 @@ export function OutputSize({ viewport, width, height }: Size & { viewport: Share
     color: isTooSmallToList(outputSize.get()) ? WARNING_COLOR : NORMAL_COLOR,
   }));
 
-  return <AnimatedTextInput readOnly aria-label="Output size" tabIndex={-1} animatedProps={animatedProps} style={[styles.text, colorStyle]} />;
+  return (
+    <AnimatedTextInput
+      readOnly
+      aria-label="Output size"
+      tabIndex={-1}
+      animatedProps={animatedProps}
+      style={[styles.text, colorStyle]}
+    />
+  );
 }

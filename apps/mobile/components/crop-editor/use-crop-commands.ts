@@ -1,10 +1,26 @@
 import { useEffect, useRef } from "react";
 
 import { moveCrop, resizeCrop, scaleCrop } from "@lotwright/core/crop/frame";
-import { type CropShape, expandToShape, getShapeRatio, resolveShape } from "@lotwright/core/crop/shapes";
-import { type Crop, createEdit, FULL_CROP, IDENTITY_EDIT, type PhotoEdit, rotateEdit } from "@lotwright/core/photo-geometry";
+import {
+  type CropShape,
+  expandToShape,
+  getShapeRatio,
+  resolveShape,
+} from "@lotwright/core/crop/shapes";
+import {
+  type Crop,
+  createEdit,
+  FULL_CROP,
+  IDENTITY_EDIT,
+  type PhotoEdit,
+  rotateEdit,
+} from "@lotwright/core/photo-geometry";
 import { useCropPreferences } from "@/lib/photos/crop-preferences";
-import { type EditableImage, hasKnownSize, type ImageEdit } from "@/lib/photos/editable-image";
+import {
+  type EditableImage,
+  hasKnownSize,
+  type ImageEdit,
+} from "@/lib/photos/editable-image";
 import { proposeCrop } from "@/lib/photos/propose-crop";
 import { showToast } from "@/lib/toast";
 
@@ -29,7 +45,11 @@ export type CropCommands = EditDraft & {
   redoEdit: () => void;
 };
 
-export function useCropCommands(image: EditableImage, images: readonly EditableImage[], onSave: (edits: ImageEdit[]) => void): CropCommands {
+export function useCropCommands(
+  image: EditableImage,
+  images: readonly EditableImage[],
+  onSave: (edits: ImageEdit[]) => void,
+): CropCommands {
   const draft = useEditDraft(image, onSave);
   const { present: edit, past, source } = draft.history;
   const preferredShape = useCropPreferences(state => state.shape);
@@ -46,7 +66,8 @@ export function useCropCommands(image: EditableImage, images: readonly EditableI
   }, [image.id]);
 
   function applyEdit(nextEdit: PhotoEdit, nextSource: EditSource): void {
-    if (hasKnownSize(image)) draft.updateHistory(history => pushEdit(history, nextEdit, nextSource));
+    if (hasKnownSize(image))
+      draft.updateHistory(history => pushEdit(history, nextEdit, nextSource));
   }
 
   function nudgeFrame(nextCrop: Crop): void {
@@ -66,15 +87,26 @@ export function useCropCommands(image: EditableImage, images: readonly EditableI
       const proposal = await proposeCrop({ ...image, ...edit }, shape);
       if (openImageId.current !== image.id) return;
       if (proposal) applyEdit(proposal, "command");
-      else showToast({ message: "No plain backdrop to trim, so the frame stays as it is" });
+      else
+        showToast({
+          message: "No plain backdrop to trim, so the frame stays as it is",
+        });
     } catch {
-      showToast({ message: "This photo is not on this device yet", isError: true });
+      showToast({
+        message: "This photo is not on this device yet",
+        isError: true,
+      });
     }
   }
 
   function getMatchingEdit(otherImage: EditableImage): PhotoEdit {
-    const rotatedEdit = otherImage.id === image.id ? edit : rotateEdit(otherImage, edit.rotation - otherImage.rotation);
-    return hasKnownSize(otherImage) ? expandToShape(rotatedEdit, shape, otherImage) : rotatedEdit;
+    const rotatedEdit =
+      otherImage.id === image.id
+        ? edit
+        : rotateEdit(otherImage, edit.rotation - otherImage.rotation);
+    return hasKnownSize(otherImage)
+      ? expandToShape(rotatedEdit, shape, otherImage)
+      : rotatedEdit;
   }
 
   return {
@@ -86,10 +118,23 @@ export function useCropCommands(image: EditableImage, images: readonly EditableI
     runAutoCrop,
     rotateImage: degrees => applyEdit(rotateEdit(edit, degrees), "command"),
     moveFrame: (x, y) => nudgeFrame(moveCrop(crop, { x, y })),
-    resizeFrame: (x, y) => nudgeFrame(resizeCrop(crop, x === 0 ? { x: 0, y: 1 } : { x: 1, y: 0 }, { x, y }, ratio)),
+    resizeFrame: (x, y) =>
+      nudgeFrame(
+        resizeCrop(
+          crop,
+          x === 0 ? { x: 0, y: 1 } : { x: 1, y: 0 },
+          { x, y },
+          ratio,
+        ),
+      ),
     scaleFrame: factor => nudgeFrame(scaleCrop(crop, factor)),
     applyToAll() {
-      onSave(images.map(otherImage => ({ id: otherImage.id, edit: getMatchingEdit(otherImage) })));
+      onSave(
+        images.map(otherImage => ({
+          id: otherImage.id,
+          edit: getMatchingEdit(otherImage),
+        })),
+      );
       draft.discardDraft();
     },
     resetEdit: () => applyEdit(IDENTITY_EDIT, "command"),

@@ -15,11 +15,17 @@ export type EditDraft = {
 };
 
 /** Holds the unsaved edits of `image`, and saves them when the user leaves it. */
-export function useEditDraft(image: EditableImage, onSave: (edits: ImageEdit[]) => void): EditDraft {
+export function useEditDraft(
+  image: EditableImage,
+  onSave: (edits: ImageEdit[]) => void,
+): EditDraft {
   // A store and not state, so that a discard just before unmounting takes effect.
   const [store] = useState(() => createStore<Draft | null>(() => null));
   const { rotation, crop } = image;
-  const savedHistory = useMemo(() => createHistory({ rotation, crop }), [rotation, crop]);
+  const savedHistory = useMemo(
+    () => createHistory({ rotation, crop }),
+    [rotation, crop],
+  );
 
   function getHistory(draft: Draft | null): EditHistory {
     return draft?.imageId === image.id ? draft.history : savedHistory;
@@ -42,7 +48,11 @@ export function useEditDraft(image: EditableImage, onSave: (edits: ImageEdit[]) 
 
   return {
     history: getHistory(useStore(store)),
-    updateHistory: update => store.setState(draft => ({ imageId: image.id, history: update(getHistory(draft)) }), true),
+    updateHistory: update =>
+      store.setState(
+        draft => ({ imageId: image.id, history: update(getHistory(draft)) }),
+        true,
+      ),
     saveDraft,
     discardDraft,
   };

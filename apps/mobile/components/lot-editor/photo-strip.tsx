@@ -5,8 +5,8 @@ import { Pressable } from "react-native";
 import type { Lot } from "@lotwright/core/entities/lot";
 import type { Photo } from "@lotwright/core/entities/photo";
 import { MovePhotosDialog } from "@/components/photos/move-photos-dialog";
-import { SortableStrip } from "@/components/photos/sortable-strip";
 import { PhotoOverflowDialog } from "@/components/photos/photo-overflow-dialog";
+import { SortableStrip } from "@/components/photos/sortable-strip";
 import type { BadgeProps } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Menu } from "@/components/ui/menu";
@@ -93,16 +93,31 @@ export function PhotoStrip({ lot }: { lot: Lot }): ReactNode {
         isReadOnly={!canEdit}
         getBadge={photo => UPLOAD_BADGES[photo.uploadState]}
         getExtraActions={photo => [
-          { icon: "folder-input", label: "Move to another lot…", onPress: () => setMovingPhoto(photo) },
+          {
+            icon: "folder-input",
+            label: "Move to another lot…",
+            onPress: () => setMovingPhoto(photo),
+          },
         ]}
-        onOpen={photoId => navigation.navigate("PhotoEditor", { auctionId: lot.auctionId, photoId })}
-        onReorder={(photoId, targetIndex) => reorderPhoto(lot.id, photoId, targetIndex)}
+        onOpen={photoId =>
+          navigation.navigate("PhotoEditor", {
+            auctionId: lot.auctionId,
+            photoId,
+          })
+        }
+        onReorder={(photoId, targetIndex) =>
+          reorderPhoto(lot.id, photoId, targetIndex)
+        }
         onDelete={photoId => deletePhotos([photoId])}
       >
         {canEdit && <AddPhotosTile lot={lot} />}
       </SortableStrip>
       {movingPhoto && (
-        <MovePhotosDialog auctionId={lot.auctionId} photos={[movingPhoto]} onClose={() => setMovingPhoto(undefined)} />
+        <MovePhotosDialog
+          auctionId={lot.auctionId}
+          photos={[movingPhoto]}
+          onClose={() => setMovingPhoto(undefined)}
+        />
       )}
     </>
   );

@@ -11,24 +11,45 @@ import { useIsOnline, useSyncState } from "@/lib/sync/hooks";
 
 import { type ImageDisplayProps, StoredImage } from "./stored-image";
 
+export type EditedImageOptions = ImageDisplayProps & {
+  /** An unsaved edit, which the server is not asked to render. */
+  isDraft?: boolean;
+};
+
 /**
  * Fills its parent with `image`. The device renders it while its file or edit
  * is unsent, or if the server's rendition fails to load.
  */
-export function EditedImage({ image, size = "thumbnail", contentFit }: ImageDisplayProps & { image: EditableImage }): ReactNode {
+export function EditedImage({
+  image,
+  size = "thumbnail",
+  contentFit,
+  isDraft,
+}: EditedImageOptions & { image: EditableImage }): ReactNode {
   const { id, storageKey } = image;
   const isEdited = !areEditsEqual(image, IDENTITY_EDIT);
   const hasUnsentEdit = useSyncState(
-    state => isEdited && state.changes.some(change => change.entityId === id && "rotation" in change.patch),
+    state =>
+      isEdited &&
+      state.changes.some(
+        change => change.entityId === id && "rotation" in change.patch,
+      ),
   );
   // A change of connectivity changes the key, which retries a failed request.
   const requestKey = [getRenditionKey(image, size), useIsOnline()].join();
   const [failedRequestKey, setFailedRequestKey] = useState<string>();
-  const isFromServer = storageKey !== null && !hasUnsentEdit && failedRequestKey !== requestKey;
+  const isFromServer =
+    storageKey !== null &&
+    !isDraft &&
+    !hasUnsentEdit &&
+    failedRequestKey !== requestKey;
   const rendition = useDeviceRendition(image, size, !isFromServer);
 
   return (
-    <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+    <View
+      pointerEvents="none"
+      className="absolute inset-0 items-center justify-center"
+    >
       {storageKey !== null && isEdited && (
         // Caches the unedited thumbnail, so that the crop can be widened offline.
         <View className="absolute size-px opacity-0">
@@ -36,13 +57,26 @@ export function EditedImage({ image, size = "thumbnail", contentFit }: ImageDisp
         </View>
       )}
       {rendition?.uri === null && !isFromServer && size === "thumbnail" && (
-        <Icon name={storageKey ? "cloud-off" : "cloud-upload"} className="text-muted" />
+        <Icon
+          name={storageKey ? "cloud-off" : "cloud-upload"}
+          className="text-muted"
+        />
       )}
       {rendition?.uri ? (
-        <Image accessibilityLabel="" source={{ uri: rendition.uri }} contentFit={contentFit} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={{ uri: rendition.uri }}
+          contentFit={contentFit}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
       {isFromServer && (
-        <StoredImage image={{ ...image, storageKey }} size={size} contentFit={contentFit} onError={() => setFailedRequestKey(requestKey)} />
+        <StoredImage
+          image={{ ...image, storageKey }}
+          size={size}
+          contentFit={contentFit}
+          onError={() => setFailedRequestKey(requestKey)}
+        />
       )}
     </View>
   );

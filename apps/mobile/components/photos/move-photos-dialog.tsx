@@ -18,12 +18,17 @@ import { PhotoImage } from "./photo-image";
 
 const MAX_LISTED_LOTS = 30;
 
-type LotOptionProps = { lot: Lot; photos: readonly Photo[]; onMoved: () => void };
+type LotOptionProps = {
+  lot: Lot;
+  photos: readonly Photo[];
+  onMoved: () => void;
+};
 
 function LotOption({ lot, photos, onMoved }: LotOptionProps): ReactNode {
   const lotPhotos = useRows("photo", "lotId", lot.id);
   const incomingPhotos = photos.filter(photo => photo.lotId !== lot.id);
-  const exceedsLimit = lotPhotos.length + incomingPhotos.length > MAX_PHOTOS_PER_LOT;
+  const exceedsLimit =
+    lotPhotos.length + incomingPhotos.length > MAX_PHOTOS_PER_LOT;
 
   return (
     <Pressable
@@ -34,12 +39,17 @@ function LotOption({ lot, photos, onMoved }: LotOptionProps): ReactNode {
         movePhotosToLot(incomingPhotos, lot);
         onMoved();
       }}
-      className={mergeClasses("flex-row items-center gap-3 rounded-xl p-2 hover:bg-tint active:bg-tint", exceedsLimit && "opacity-60")}
+      className={mergeClasses(
+        "flex-row items-center gap-3 rounded-xl p-2 hover:bg-tint active:bg-tint",
+        exceedsLimit && "opacity-60",
+      )}
     >
       <PhotoImage photo={lotPhotos[0]} className="size-12" />
       <LotTag lotNumber={lot.lotNumber} />
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>{lot.title || "Untitled lot"}</Text>
+        <Text variant="strong" numberOfLines={1}>
+          {lot.title || "Untitled lot"}
+        </Text>
         <Text variant="caption">
           {formatCount(lotPhotos.length, "photo")}
           {exceedsLimit && ` · a lot holds up to ${MAX_PHOTOS_PER_LOT}`}
@@ -49,15 +59,30 @@ function LotOption({ lot, photos, onMoved }: LotOptionProps): ReactNode {
   );
 }
 
-type MovePhotosDialogProps = { auctionId: string; photos: readonly Photo[]; onMoved?: () => void; onClose: () => void };
+type MovePhotosDialogProps = {
+  auctionId: string;
+  photos: readonly Photo[];
+  onMoved?: () => void;
+  onClose: () => void;
+};
 
-export function MovePhotosDialog({ auctionId, photos, onMoved, onClose }: MovePhotosDialogProps): ReactNode {
+export function MovePhotosDialog({
+  auctionId,
+  photos,
+  onMoved,
+  onClose,
+}: MovePhotosDialogProps): ReactNode {
   const [query, setQuery] = useState("");
-  const matchingLots = useReplica(useShallow(replica => filterLots(replica, auctionId, "all", query)));
-  const isExactMatch = (lot: Lot): boolean => lot.lotNumber === query.trim().toUpperCase();
+  const matchingLots = useReplica(
+    useShallow(replica => filterLots(replica, auctionId, "all", query)),
+  );
+  const isExactMatch = (lot: Lot): boolean =>
+    lot.lotNumber === query.trim().toUpperCase();
   const lots = matchingLots
     .filter(lot => photos.some(photo => photo.lotId !== lot.id))
-    .sort((left, right) => Number(isExactMatch(right)) - Number(isExactMatch(left)));
+    .sort(
+      (left, right) => Number(isExactMatch(right)) - Number(isExactMatch(left)),
+    );
 
   function finishMove(): void {
     onClose();
@@ -65,18 +90,37 @@ export function MovePhotosDialog({ auctionId, photos, onMoved, onClose }: MovePh
   }
 
   return (
-    <Dialog title={`Move ${formatCount(photos.length, "photo")} to…`} onClose={onClose}>
-      <SearchField label="Lot number or title" value={query} onChange={setQuery} />
+    <Dialog
+      title={`Move ${formatCount(photos.length, "photo")} to…`}
+      onClose={onClose}
+    >
+      <SearchField
+        label="Lot number or title"
+        value={query}
+        onChange={setQuery}
+      />
       <View className="-mx-2">
         {lots.slice(0, MAX_LISTED_LOTS).map(lot => (
-          <LotOption key={lot.id} lot={lot} photos={photos} onMoved={finishMove} />
+          <LotOption
+            key={lot.id}
+            lot={lot}
+            photos={photos}
+            onMoved={finishMove}
+          />
         ))}
       </View>
       {lots.length === 0 && (
-        <Text className="text-center text-muted">{query ? "No other lot matches." : "Add another lot to this auction first."}</Text>
+        <Text className="text-center text-muted">
+          {query
+            ? "No other lot matches."
+            : "Add another lot to this auction first."}
+        </Text>
       )}
       {lots.length > MAX_LISTED_LOTS && (
-        <Text variant="caption" className="text-center">Search to find {formatCount(lots.length - MAX_LISTED_LOTS, "more lot")}.</Text>
+        <Text variant="caption" className="text-center">
+          Search to find{" "}
+          {formatCount(lots.length - MAX_LISTED_LOTS, "more lot")}.
+        </Text>
       )}
     </Dialog>
   );

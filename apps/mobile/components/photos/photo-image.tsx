@@ -5,10 +5,9 @@ import { Icon } from "@/components/ui/icon";
 import { mergeClasses } from "@/lib/class-names";
 import type { EditableImage } from "@/lib/photos/editable-image";
 
-import { EditedImage } from "./edited-image";
-import type { ImageDisplayProps } from "./stored-image";
+import { EditedImage, type EditedImageOptions } from "./edited-image";
 
-type PhotoImageProps = ImageDisplayProps & {
+type PhotoImageProps = EditedImageOptions & {
   photo: EditableImage | undefined;
   className?: string;
   children?: ReactNode;
@@ -28,7 +27,11 @@ export function PhotoImage({
         className,
       )}
     >
-      {photo ? <EditedImage image={photo} {...displayProps} /> : <Icon name="image" className="text-muted" />}
+      {photo ? (
+        <EditedImage image={photo} {...displayProps} />
+      ) : (
+        <Icon name="image" className="text-muted" />
+      )}
       {children}
     </View>
   );

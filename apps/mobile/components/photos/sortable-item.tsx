@@ -1,7 +1,17 @@
 import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector, type PanGesture, PointerType } from "react-native-gesture-handler";
-import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+  PointerType,
+} from "react-native-gesture-handler";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { clampValue } from "@lotwright/core/crop/frame";
@@ -12,7 +22,11 @@ const LONG_PRESS_MS = 300;
 const MOUSE_DRAG_DISTANCE = 6;
 const SHIFT_DURATION_MS = 150;
 
-export type DragState = { sourceIndex: number; targetIndex: number; offset: number };
+export type DragState = {
+  sourceIndex: number;
+  targetIndex: number;
+  offset: number;
+};
 
 type SortableItemProps = {
   index: number;
@@ -28,7 +42,15 @@ type SortableItemProps = {
 };
 
 /** An item of a row that a mouse drags at once, and a finger after a long press. */
-export function SortableItem({ index, itemCount, stride, drag, isEnabled, onDrop, children }: SortableItemProps): ReactNode {
+export function SortableItem({
+  index,
+  itemCount,
+  stride,
+  drag,
+  isEnabled,
+  onDrop,
+  children,
+}: SortableItemProps): ReactNode {
   const viewRef = useRef<View>(null);
   const hasDragStarted = useSharedValue(false);
   useTouchScrollLock(viewRef, hasDragStarted);
@@ -43,12 +65,21 @@ export function SortableItem({ index, itemCount, stride, drag, isEnabled, onDrop
         scheduleOnRN(playHapticTick);
       })
       .onUpdate(({ translationX }) => {
-        const offset = clampValue(translationX, -index * stride, (itemCount - 1 - index) * stride);
-        drag.set({ sourceIndex: index, targetIndex: index + Math.round(offset / stride), offset });
+        const offset = clampValue(
+          translationX,
+          -index * stride,
+          (itemCount - 1 - index) * stride,
+        );
+        drag.set({
+          sourceIndex: index,
+          targetIndex: index + Math.round(offset / stride),
+          offset,
+        });
       })
       .onEnd((_event, isCompleted) => {
         const targetIndex = drag.get()?.targetIndex ?? index;
-        if (isCompleted && targetIndex !== index) scheduleOnRN(onDrop, targetIndex);
+        if (isCompleted && targetIndex !== index)
+          scheduleOnRN(onDrop, targetIndex);
         else drag.set(null);
       });
   }
@@ -65,19 +96,31 @@ export function SortableItem({ index, itemCount, stride, drag, isEnabled, onDrop
 
   const style = useAnimatedStyle(() => {
     const state = drag.get();
-    if (!state) return { zIndex: 0, opacity: 1, transform: [{ translateX: 0 }] };
+    if (!state)
+      return { zIndex: 0, opacity: 1, transform: [{ translateX: 0 }] };
     const { sourceIndex, targetIndex, offset } = state;
-    if (sourceIndex === index) return { zIndex: 1, opacity: 0.8, transform: [{ translateX: offset }] };
+    if (sourceIndex === index)
+      return { zIndex: 1, opacity: 0.8, transform: [{ translateX: offset }] };
 
-    const isDisplaced = index >= Math.min(sourceIndex, targetIndex) && index <= Math.max(sourceIndex, targetIndex);
+    const isDisplaced =
+      index >= Math.min(sourceIndex, targetIndex) &&
+      index <= Math.max(sourceIndex, targetIndex);
     const shift = isDisplaced ? Math.sign(sourceIndex - index) * stride : 0;
-    return { zIndex: 0, opacity: 1, transform: [{ translateX: withTiming(shift, { duration: SHIFT_DURATION_MS }) }] };
+    return {
+      zIndex: 0,
+      opacity: 1,
+      transform: [
+        { translateX: withTiming(shift, { duration: SHIFT_DURATION_MS }) },
+      ],
+    };
   });
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <Animated.View style={style}>
-        <View ref={viewRef}>{children(() => isEnabled && hasDragStarted.get())}</View>
+        <View ref={viewRef}>
+          {children(() => isEnabled && hasDragStarted.get())}
+        </View>
       </Animated.View>
     </GestureDetector>
   );

@@ -14,7 +14,13 @@ import { type DragState, SortableItem } from "./sortable-item";
 const TILE_GAP = 8;
 const TILE_EDGES = { phone: 88, tablet: 160, desktop: 160 };
 
-function TileMenu({ label, actions }: { label: string; actions: (Action | false)[] }): ReactNode {
+function TileMenu({
+  label,
+  actions,
+}: {
+  label: string;
+  actions: (Action | false)[];
+}): ReactNode {
   return (
     <Menu
       label={label}
@@ -49,7 +55,14 @@ type SortableStripProps<Image> = {
 
 /** A row of images that reorders by drag and by menu. The first is the cover. */
 export function SortableStrip<Image extends EditableImage>({
-  images, isReadOnly = false, getBadge, getExtraActions, onOpen, onReorder, onDelete, children,
+  images,
+  isReadOnly = false,
+  getBadge,
+  getExtraActions,
+  onOpen,
+  onReorder,
+  onDelete,
+  children,
 }: SortableStripProps<Image>): ReactNode {
   const tileEdge = TILE_EDGES[useLayout()];
   const drag = useSharedValue<DragState | null>(null);
@@ -58,15 +71,36 @@ export function SortableStrip<Image extends EditableImage>({
     const { id } = image;
     return [
       { icon: "crop", label: "Crop and rotate", onPress: () => onOpen(id) },
-      index > 0 && { icon: "star", label: "Set as cover", onPress: () => onReorder(id, 0) },
-      index > 0 && { icon: "arrow-left", label: "Move earlier", onPress: () => onReorder(id, index - 1) },
-      index < images.length - 1 && { icon: "arrow-right", label: "Move later", onPress: () => onReorder(id, index + 1) },
+      index > 0 && {
+        icon: "star",
+        label: "Set as cover",
+        onPress: () => onReorder(id, 0),
+      },
+      index > 0 && {
+        icon: "arrow-left",
+        label: "Move earlier",
+        onPress: () => onReorder(id, index - 1),
+      },
+      index < images.length - 1 && {
+        icon: "arrow-right",
+        label: "Move later",
+        onPress: () => onReorder(id, index + 1),
+      },
       ...(getExtraActions?.(image) ?? []),
-      { icon: "trash-2", label: "Delete photo", isDestructive: true, onPress: () => onDelete(id) },
+      {
+        icon: "trash-2",
+        label: "Delete photo",
+        isDestructive: true,
+        onPress: () => onDelete(id),
+      },
     ];
   }
 
-  function renderTile(image: Image, index: number, wasDragged: () => boolean): ReactNode {
+  function renderTile(
+    image: Image,
+    index: number,
+    wasDragged: () => boolean,
+  ): ReactNode {
     const label = `Photo ${index + 1}`;
     const badge = getBadge?.(image);
     return (
@@ -88,13 +122,19 @@ export function SortableStrip<Image extends EditableImage>({
             </View>
           </PhotoImage>
         </Pressable>
-        {!isReadOnly && <TileMenu label={label} actions={listActions(image, index)} />}
+        {!isReadOnly && (
+          <TileMenu label={label} actions={listActions(image, index)} />
+        )}
       </>
     );
   }
 
   return (
-    <ScrollView horizontal className="shrink-0 grow-0" contentContainerStyle={{ gap: TILE_GAP }}>
+    <ScrollView
+      horizontal
+      className="shrink-0 grow-0"
+      contentContainerStyle={{ gap: TILE_GAP }}
+    >
       {images.map((image, index) => (
         <SortableItem
           key={image.id}

@@ -11,10 +11,18 @@ export type ImageDisplayProps = {
   contentFit?: ImageContentFit;
 };
 
-type StoredImageProps = ImageDisplayProps & { image: ImageReference; onError?: () => void };
+type StoredImageProps = ImageDisplayProps & {
+  image: ImageReference;
+  onError?: () => void;
+};
 
 /** Fills its parent with a rendition from the server. */
-export function StoredImage({ image, size = "thumbnail", contentFit, onError }: StoredImageProps): ReactNode {
+export function StoredImage({
+  image,
+  size = "thumbnail",
+  contentFit,
+  onError,
+}: StoredImageProps): ReactNode {
   return (
     <Image
       accessibilityLabel=""

@@ -9,15 +9,28 @@ import { showToast, showUndoToast } from "@/lib/toast";
 
 import { writePhotoEdits } from "./photo-actions";
 
-type AutoCropProgress = { doneCount: number; totalCount: number; startTime: number; stopBatch: () => void };
+type AutoCropProgress = {
+  doneCount: number;
+  totalCount: number;
+  startTime: number;
+  stopBatch: () => void;
+};
 
 /** Outside React, so that the batch continues when the user leaves the screen. */
-export const useAutoCropBatch = create<{ progress: AutoCropProgress | null }>(() => ({ progress: null }));
+export const useAutoCropBatch = create<{ progress: AutoCropProgress | null }>(
+  () => ({ progress: null }),
+);
 
-export async function runAutoCropBatch(photoIds: readonly string[]): Promise<void> {
+export async function runAutoCropBatch(
+  photoIds: readonly string[],
+): Promise<void> {
   const { shape } = useCropPreferences.getState();
   const controller = new AbortController();
-  const batch = { totalCount: photoIds.length, startTime: Date.now(), stopBatch: () => controller.abort() };
+  const batch = {
+    totalCount: photoIds.length,
+    startTime: Date.now(),
+    stopBatch: () => controller.abort(),
+  };
   const previousEdits: ImageEdit[] = [];
   let doneCount = 0;
   let unavailableCount = 0;
@@ -41,7 +54,9 @@ export async function runAutoCropBatch(photoIds: readonly string[]): Promise<voi
     `${formatCount(previousEdits.length, "photo")} cropped`,
     unchangedCount > 0 && `${unchangedCount} left alone`,
     unavailableCount > 0 && `${unavailableCount} not on this device yet`,
-  ].filter(Boolean).join(", ");
+  ]
+    .filter(Boolean)
+    .join(", ");
   if (previousEdits.length === 0) showToast({ message });
   else showUndoToast(message, () => writePhotoEdits(previousEdits));
 }

@@ -6,9 +6,9 @@ import {
   MAX_PHOTOS_PER_LOT,
   type Photo,
 } from "@lotwright/core/entities/photo";
-import type { LocalPhoto } from "@/lib/device/local-photo";
 import { areEditsEqual, createEdit } from "@lotwright/core/photo-geometry";
 import { formatCount } from "@lotwright/core/text";
+import type { LocalPhoto } from "@/lib/device/local-photo";
 import type { ImageEdit } from "@/lib/photos/editable-image";
 import { getEngine } from "@/lib/session/workspace";
 import { showToast, showUndoToast } from "@/lib/toast";
@@ -78,24 +78,46 @@ export function writePhotoEdits(edits: readonly ImageEdit[]): ImageEdit[] {
 export function savePhotoEdits(edits: readonly ImageEdit[]): void {
   const previousEdits = writePhotoEdits(edits);
   if (previousEdits.length === 0) return;
-  showUndoToast(`${formatPhotoSubject(previousEdits.length)} saved`, () => writePhotoEdits(previousEdits));
+  showUndoToast(`${formatPhotoSubject(previousEdits.length)} saved`, () =>
+    writePhotoEdits(previousEdits),
+  );
 }
 
-export function reorderPhoto(lotId: string, photoId: string, targetIndex: number): void {
+export function reorderPhoto(
+  lotId: string,
+  photoId: string,
+  targetIndex: number,
+): void {
   const { replica, mutations } = getEngine();
   const lotPhotos = replica.listRows("photo", "lotId", lotId);
-  for (const { id, sortKey } of getReorderPatches(lotPhotos, photoId, targetIndex))
+  for (const { id, sortKey } of getReorderPatches(
+    lotPhotos,
+    photoId,
+    targetIndex,
+  ))
     void mutations.updateRow("photo", id, { sortKey });
 }
 
 /** Appends `photos` to `lot`, in the given order. */
-export function movePhotosToLot(photos: readonly Photo[], lot: Pick<Lot, "id" | "lotNumber">): void {
+export function movePhotosToLot(
+  photos: readonly Photo[],
+  lot: Pick<Lot, "id" | "lotNumber">,
+): void {
   const { replica, mutations } = getEngine();
-  const firstSortKey = getAppendSortKey(replica.listRows("photo", "lotId", lot.id));
+  const firstSortKey = getAppendSortKey(
+    replica.listRows("photo", "lotId", lot.id),
+  );
   for (const [index, { id }] of photos.entries())
-    void mutations.updateRow("photo", id, { lotId: lot.id, sortKey: firstSortKey + index });
+    void mutations.updateRow("photo", id, {
+      lotId: lot.id,
+      sortKey: firstSortKey + index,
+    });
 
-  showUndoToast(`${formatPhotoSubject(photos.length)} moved to lot ${lot.lotNumber}`, () => {
-    for (const { id, lotId, sortKey } of photos) void mutations.updateRow("photo", id, { lotId, sortKey });
-  });
+  showUndoToast(
+    `${formatPhotoSubject(photos.length)} moved to lot ${lot.lotNumber}`,
+    () => {
+      for (const { id, lotId, sortKey } of photos)
+        void mutations.updateRow("photo", id, { lotId, sortKey });
+    },
+  );
 }

@@ -2,7 +2,10 @@ import { type RefObject, useEffect } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
 /** Keeps the browser from turning a touch on the view into a scroll while `isLocked`. */
-export function useTouchScrollLock(viewRef: RefObject<HTMLElement | null>, isLocked: SharedValue<boolean>): void {
+export function useTouchScrollLock(
+  viewRef: RefObject<HTMLElement | null>,
+  isLocked: SharedValue<boolean>,
+): void {
   useEffect(() => {
     const controller = new AbortController();
     viewRef.current?.addEventListener(

@@ -1,7 +1,11 @@
 import { ImageManipulator } from "expo-image-manipulator";
 
 import { RENDITION_EDGES, type RenditionSize } from "@lotwright/core/media";
-import { areEditsEqual, getCropRectangle, IDENTITY_EDIT } from "@lotwright/core/photo-geometry";
+import {
+  areEditsEqual,
+  getCropRectangle,
+  IDENTITY_EDIT,
+} from "@lotwright/core/photo-geometry";
 import type { LocalPhoto } from "@/lib/device/local-photo";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { getEngine } from "@/lib/session/workspace";
@@ -21,13 +25,23 @@ const renditionCache = new Map<string, Promise<LocalPhoto>>();
 // A decoded 12 MP original takes 48 MB, so only one is open at a time.
 const enqueueDecode = createSerialQueue();
 
-export function getRenditionKey({ id, rotation, crop }: EditableImage, size: DisplaySize): string {
+export function getRenditionKey(
+  { id, rotation, crop }: EditableImage,
+  size: DisplaySize,
+): string {
   return [id, size, rotation, crop?.x, crop?.y, crop?.w, crop?.h].join();
 }
 
-function renderUnedited({ id, storageKey }: EditableImage, size: DisplaySize): Promise<LocalPhoto> {
+function renderUnedited(
+  { id, storageKey }: EditableImage,
+  size: DisplaySize,
+): Promise<LocalPhoto> {
   const maxEdge = RENDITION_EDGES[size];
-  if (storageKey) return createScaledCopy(getImageSource({ storageKey, ...IDENTITY_EDIT }, size), maxEdge);
+  if (storageKey)
+    return createScaledCopy(
+      getImageSource({ storageKey, ...IDENTITY_EDIT }, size),
+      maxEdge,
+    );
 
   return enqueueDecode(async () => {
     const uri = await getEngine().adapters.fileStorage.getFileUri(id);
@@ -36,7 +50,10 @@ function renderUnedited({ id, storageKey }: EditableImage, size: DisplaySize): P
   });
 }
 
-async function renderEdited(image: EditableImage, size: DisplaySize): Promise<LocalPhoto> {
+async function renderEdited(
+  image: EditableImage,
+  size: DisplaySize,
+): Promise<LocalPhoto> {
   const source = await getDeviceRendition({ ...image, ...IDENTITY_EDIT }, size);
   const { left, top, width, height } = getCropRectangle(source, image);
   return saveJpeg(
@@ -56,9 +73,14 @@ function evictRenditions(): void {
 }
 
 /** Renders `image` on the device, from its local file or the server's cached unedited copy. */
-export function getDeviceRendition(image: EditableImage, size: DisplaySize): Promise<LocalPhoto> {
+export function getDeviceRendition(
+  image: EditableImage,
+  size: DisplaySize,
+): Promise<LocalPhoto> {
   const key = getRenditionKey(image, size);
-  const renderImage = areEditsEqual(image, IDENTITY_EDIT) ? renderUnedited : renderEdited;
+  const renderImage = areEditsEqual(image, IDENTITY_EDIT)
+    ? renderUnedited
+    : renderEdited;
   const rendition = renditionCache.get(key) ?? renderImage(image, size);
   renditionCache.delete(key);
   renditionCache.set(key, rendition);

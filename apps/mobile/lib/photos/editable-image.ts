@@ -1,7 +1,8 @@
 import type { PhotoEdit, Size } from "@lotwright/core/photo-geometry";
 
 /** A master and its edit. Without a `storageKey`, `id` names a file on this device. */
-export type EditableImage = PhotoEdit & Size & { id: string; storageKey: string | null };
+export type EditableImage = PhotoEdit &
+  Size & { id: string; storageKey: string | null };
 
 export type ImageEdit = { id: string; edit: PhotoEdit };
 

@@ -1,29 +1,39 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { type DisplaySize, getDeviceRendition, getRenditionKey } from "./device-renditions";
+import {
+  type DisplaySize,
+  getDeviceRendition,
+  getRenditionKey,
+} from "./device-renditions";
 import type { EditableImage } from "./editable-image";
 
 /** A null `uri` means that the device has no copy to render from. */
 type RenditionResult = { key: string; uri: string | null };
 
 /** Renders `image` if `isEnabled`. The result stays available once it is disabled. */
-export function useDeviceRendition(image: EditableImage, size: DisplaySize, isEnabled: boolean): RenditionResult | undefined {
+export function useDeviceRendition(
+  image: EditableImage,
+  size: DisplaySize,
+  isEnabled: boolean,
+): RenditionResult | undefined {
   const [result, setResult] = useState<RenditionResult>();
   const currentKey = getRenditionKey(image, size);
 
   const acceptResult = useEffectEvent((key: string, uri: string | null) => {
     if (key === currentKey) setResult({ key, uri });
   });
-  const startRender = useEffectEvent((key: string) => {
-    getDeviceRendition(image, size).then(
-      ({ uri }) => acceptResult(key, uri),
-      () => acceptResult(key, null),
-    );
-  });
+  const startRender = useEffectEvent(
+    (key: string, storageKey: string | null) => {
+      getDeviceRendition({ ...image, storageKey }, size).then(
+        ({ uri }) => acceptResult(key, uri),
+        () => acceptResult(key, null),
+      );
+    },
+  );
 
   useEffect(() => {
-    if (isEnabled) startRender(currentKey);
-  }, [currentKey, isEnabled]);
+    if (isEnabled) startRender(currentKey, image.storageKey);
+  }, [currentKey, image.storageKey, isEnabled]);
 
   return result?.key === currentKey ? result : undefined;
 }

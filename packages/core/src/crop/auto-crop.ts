@@ -17,10 +17,16 @@ const MIN_COMPONENT_PIXELS = 16;
 const MARGIN_FRACTION = 0.08;
 const MAX_CROP_AREA = 0.92;
 
-function getContrast({ data }: RgbaPixels, firstIndex: number, secondIndex: number): number {
+function getContrast(
+  { data }: RgbaPixels,
+  firstIndex: number,
+  secondIndex: number,
+): number {
   let contrast = 0;
   for (let channel = 0; channel < 3; channel++) {
-    const difference = (data[firstIndex * 4 + channel] ?? 0) - (data[secondIndex * 4 + channel] ?? 0);
+    const difference =
+      (data[firstIndex * 4 + channel] ?? 0) -
+      (data[secondIndex * 4 + channel] ?? 0);
     contrast = Math.max(contrast, Math.abs(difference));
   }
   return contrast;
@@ -29,16 +35,20 @@ function getContrast({ data }: RgbaPixels, firstIndex: number, secondIndex: numb
 /** Returns the indexes of the pixels on an outline, except a table's edge or a wall's base. */
 function findOutlinePixels(pixels: RgbaPixels): Set<number> {
   const { width, height } = pixels;
-  const isHorizontalEdge = (index: number): boolean => getContrast(pixels, index - width, index + width) > OUTLINE_CONTRAST;
+  const isHorizontalEdge = (index: number): boolean =>
+    getContrast(pixels, index - width, index + width) > OUTLINE_CONTRAST;
   const outline = new Set<number>();
 
   for (let y = 1; y < height - 1; y++) {
     const firstIndex = y * width + 1;
     const lastIndex = firstIndex + width - 3;
-    const isHorizon = isHorizontalEdge(firstIndex) && isHorizontalEdge(lastIndex);
+    const isHorizon =
+      isHorizontalEdge(firstIndex) && isHorizontalEdge(lastIndex);
     for (let index = firstIndex; index <= lastIndex; index++) {
-      const isVerticalEdge = getContrast(pixels, index - 1, index + 1) > OUTLINE_CONTRAST;
-      if (isVerticalEdge || (!isHorizon && isHorizontalEdge(index))) outline.add(index);
+      const isVerticalEdge =
+        getContrast(pixels, index - 1, index + 1) > OUTLINE_CONTRAST;
+      if (isVerticalEdge || (!isHorizon && isHorizontalEdge(index)))
+        outline.add(index);
     }
   }
   return outline;
@@ -54,7 +64,10 @@ function hasBusyBorder(outline: Set<number>, { width, height }: Size): boolean {
   return borderOutline.length / borderArea > MAX_BORDER_OUTLINE_FRACTION;
 }
 
-function listConnectedComponents(outline: Set<number>, width: number): number[][] {
+function listConnectedComponents(
+  outline: Set<number>,
+  width: number,
+): number[][] {
   const unvisited = new Set(outline);
   const components: number[][] = [];
   for (const startIndex of outline) {
@@ -62,7 +75,12 @@ function listConnectedComponents(outline: Set<number>, width: number): number[][
     // The loop also visits the indexes that it appends.
     const component = [startIndex];
     for (const index of component) {
-      for (const neighbor of [index - 1, index + 1, index - width, index + width])
+      for (const neighbor of [
+        index - 1,
+        index + 1,
+        index - width,
+        index + width,
+      ])
         if (unvisited.delete(neighbor)) component.push(neighbor);
     }
     components.push(component);
@@ -83,7 +101,12 @@ function getBoundsWithMargin(indexes: number[], { width, height }: Size): Crop {
   const margin = MARGIN_FRACTION * Math.max(right - left, bottom - top);
   const x = Math.max(0, (left - margin) / width);
   const y = Math.max(0, (top - margin) / height);
-  return { x, y, w: Math.min(1, (right + margin) / width) - x, h: Math.min(1, (bottom + margin) / height) - y };
+  return {
+    x,
+    y,
+    w: Math.min(1, (right + margin) / width) - x,
+    h: Math.min(1, (bottom + margin) / height) - y,
+  };
 }
 
 /** Frames the objects on a plain backdrop. Returns null for a busy, empty or filled image. */
@@ -92,8 +115,13 @@ export function detectObjectCrop(pixels: RgbaPixels): Crop | null {
   if (hasBusyBorder(outline, pixels)) return null;
 
   const components = listConnectedComponents(outline, pixels.width);
-  const minPixelCount = Math.max(MIN_COMPONENT_PIXELS, ...components.map(component => component.length * MIN_COMPONENT_FRACTION));
-  const objectPixels = components.filter(component => component.length >= minPixelCount).flat();
+  const minPixelCount = Math.max(
+    MIN_COMPONENT_PIXELS,
+    ...components.map(component => component.length * MIN_COMPONENT_FRACTION),
+  );
+  const objectPixels = components
+    .filter(component => component.length >= minPixelCount)
+    .flat();
   if (objectPixels.length === 0) return null;
 
   const crop = scaleCrop(getBoundsWithMargin(objectPixels, pixels), 1);

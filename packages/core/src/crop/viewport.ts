@@ -1,5 +1,20 @@
-import { type Crop, FULL_CROP, getRotatedSize, type PhotoEdit, type PixelRectangle, type Point, type Rotation, type Size } from "../photo-geometry";
-import { type CropHandle, clampValue, moveCrop, resizeCrop, scaleCrop } from "./frame";
+import {
+  type Crop,
+  FULL_CROP,
+  getRotatedSize,
+  type PhotoEdit,
+  type PixelRectangle,
+  type Point,
+  type Rotation,
+  type Size,
+} from "../photo-geometry";
+import {
+  type CropHandle,
+  clampValue,
+  moveCrop,
+  resizeCrop,
+  scaleCrop,
+} from "./frame";
 
 const MIN_PANNING_ZOOM = 1.01;
 
@@ -15,7 +30,11 @@ export type Viewport = {
   pan: Point;
 };
 
-export function createViewport(uprightSize: Size, edit: PhotoEdit, stageSize: Size): Viewport {
+export function createViewport(
+  uprightSize: Size,
+  edit: PhotoEdit,
+  stageSize: Size,
+): Viewport {
   const { width, height } = getRotatedSize(uprightSize, edit.rotation);
   const scale = Math.min(stageSize.width / width, stageSize.height / height);
   return {
@@ -28,7 +47,12 @@ export function createViewport(uprightSize: Size, edit: PhotoEdit, stageSize: Si
   };
 }
 
-export function getFrameRectangle({ fittedSize, crop, zoom, pan }: Viewport): PixelRectangle {
+export function getFrameRectangle({
+  fittedSize,
+  crop,
+  zoom,
+  pan,
+}: Viewport): PixelRectangle {
   "worklet";
   const width = fittedSize.width * zoom;
   const height = fittedSize.height * zoom;
@@ -45,7 +69,10 @@ function panFrameTo(viewport: Viewport, left: number, top: number): Viewport {
   "worklet";
   const frame = getFrameRectangle(viewport);
   const { x, y } = viewport.pan;
-  return { ...viewport, pan: { x: x + left - frame.left, y: y + top - frame.top } };
+  return {
+    ...viewport,
+    pan: { x: x + left - frame.left, y: y + top - frame.top },
+  };
 }
 
 /** Zooms out and pans just enough for the whole frame to be on the stage. */
@@ -53,7 +80,11 @@ function revealFrame(viewport: Viewport): Viewport {
   "worklet";
   const { stageSize, fittedSize, crop } = viewport;
   const { width, height } = stageSize;
-  const zoom = Math.min(viewport.zoom, width / (crop.w * fittedSize.width), height / (crop.h * fittedSize.height));
+  const zoom = Math.min(
+    viewport.zoom,
+    width / (crop.w * fittedSize.width),
+    height / (crop.h * fittedSize.height),
+  );
   const zoomedViewport = { ...viewport, zoom };
   const frame = getFrameRectangle(zoomedViewport);
   return panFrameTo(
@@ -67,15 +98,32 @@ function revealFrame(viewport: Viewport): Viewport {
  * Drags `handle` by `translation`. A null `handle` moves the frame over the
  * image or, when zoomed in, the image under the frame.
  */
-export function dragViewport(viewport: Viewport, handle: CropHandle | null, translation: Point, ratio: number | null): Viewport {
+export function dragViewport(
+  viewport: Viewport,
+  handle: CropHandle | null,
+  translation: Point,
+  ratio: number | null,
+): Viewport {
   "worklet";
   const { crop, fittedSize, zoom } = viewport;
-  const delta = { x: translation.x / (fittedSize.width * zoom), y: translation.y / (fittedSize.height * zoom) };
-  if (handle) return revealFrame({ ...viewport, crop: resizeCrop(crop, handle, delta, ratio) });
-  if (zoom < MIN_PANNING_ZOOM) return revealFrame({ ...viewport, crop: moveCrop(crop, delta) });
+  const delta = {
+    x: translation.x / (fittedSize.width * zoom),
+    y: translation.y / (fittedSize.height * zoom),
+  };
+  if (handle)
+    return revealFrame({
+      ...viewport,
+      crop: resizeCrop(crop, handle, delta, ratio),
+    });
+  if (zoom < MIN_PANNING_ZOOM)
+    return revealFrame({ ...viewport, crop: moveCrop(crop, delta) });
 
   const { left, top } = getFrameRectangle(viewport);
-  return panFrameTo({ ...viewport, crop: moveCrop(crop, { x: -delta.x, y: -delta.y }) }, left, top);
+  return panFrameTo(
+    { ...viewport, crop: moveCrop(crop, { x: -delta.x, y: -delta.y }) },
+    left,
+    top,
+  );
 }
 
 /** Magnifies the image under the frame. Once the whole image shows, the frame grows. */
@@ -84,7 +132,11 @@ export function zoomViewport(viewport: Viewport, factor: number): Viewport {
   const crop = scaleCrop(viewport.crop, 1 / factor);
   if (factor >= 1) {
     const { left, top } = getFrameRectangle(viewport);
-    return panFrameTo({ ...viewport, crop, zoom: (viewport.zoom * viewport.crop.w) / crop.w }, left, top);
+    return panFrameTo(
+      { ...viewport, crop, zoom: (viewport.zoom * viewport.crop.w) / crop.w },
+      left,
+      top,
+    );
   }
 
   const zoom = Math.max(1, viewport.zoom * factor);

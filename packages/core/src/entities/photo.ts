@@ -53,7 +53,11 @@ export function getAppendSortKey(lotPhotos: readonly Photo[]): number {
 type SortedItem = Pick<Photo, "id" | "sortKey">;
 
 /** Returns the `sortKey` writes that move the item with `id` to `targetIndex`. */
-export function getReorderPatches(sortedItems: readonly SortedItem[], id: string, targetIndex: number): SortedItem[] {
+export function getReorderPatches(
+  sortedItems: readonly SortedItem[],
+  id: string,
+  targetIndex: number,
+): SortedItem[] {
   const otherItems = sortedItems.filter(item => item.id !== id);
   const nextKey = otherItems[targetIndex]?.sortKey;
   const lowerBound = otherItems[targetIndex - 1]?.sortKey ?? (nextKey ?? 2) - 2;

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { NewLotButton } from "./new-lot-button";
+import { ToolbarButton } from "./toolbar-button";
 
 export function CameraButton({ auctionId }: { auctionId: string }): ReactNode {
   const navigation = useNavigation();
@@ -16,6 +17,17 @@ export function CameraButton({ auctionId }: { auctionId: string }): ReactNode {
       label="Camera"
       onPress={() => navigation.navigate("Camera", { auctionId })}
       className="min-h-12 grow tablet:min-h-11 tablet:grow-0"
+    />
+  );
+}
+
+function PhotosButton({ auctionId }: { auctionId: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ToolbarButton
+      icon="images"
+      label="Photos"
+      onPress={() => navigation.navigate("Photos", { auctionId })}
     />
   );
 }
@@ -31,6 +43,7 @@ export function AuctionToolbar({
     <View className="flex-row gap-2 tablet:flex-wrap">
       {!isPhone && <CameraButton auctionId={auctionId} />}
       {!isPhone && <NewLotButton auctionId={auctionId} />}
+      <PhotosButton auctionId={auctionId} />
     </View>
   );
 }

@@ -4,15 +4,30 @@ import type { ReactNode } from "react";
 import { CropEditor } from "@/components/crop-editor/crop-editor";
 import type { ImageGroup } from "@/components/crop-editor/filmstrip";
 import { UnavailableScreen } from "@/components/layout/unavailable-screen";
-import { deletePhotos, reorderPhoto, savePhotoEdits } from "@/lib/catalog/photo-actions";
-import { type PhotoGroup, usePhotoGroups } from "@/lib/catalog/use-photo-groups";
+import {
+  deletePhotos,
+  reorderPhoto,
+  savePhotoEdits,
+} from "@/lib/catalog/photo-actions";
+import {
+  type PhotoGroup,
+  usePhotoGroups,
+} from "@/lib/catalog/use-photo-groups";
 import { useRow } from "@/lib/sync/hooks";
 
-function createImageGroup(group: PhotoGroup | undefined): ImageGroup | undefined {
+function createImageGroup(
+  group: PhotoGroup | undefined,
+): ImageGroup | undefined {
   return group && { label: `Lot ${group.lot.lotNumber}`, images: group.photos };
 }
 
-export function LotPhotoEditor({ auctionId, photoId }: { auctionId: string; photoId: string }): ReactNode {
+export function LotPhotoEditor({
+  auctionId,
+  photoId,
+}: {
+  auctionId: string;
+  photoId: string;
+}): ReactNode {
   const navigation = useNavigation();
   const photo = useRow("photo", photoId);
   const groups = usePhotoGroups(auctionId);
@@ -26,7 +41,9 @@ export function LotPhotoEditor({ auctionId, photoId }: { auctionId: string; phot
       group={group}
       previousGroup={createImageGroup(groups[groupIndex - 1])}
       nextGroup={createImageGroup(groups[groupIndex + 1])}
-      onSelect={id => navigation.dispatch(CommonActions.setParams({ photoId: id }))}
+      onSelect={id =>
+        navigation.dispatch(CommonActions.setParams({ photoId: id }))
+      }
       onSave={savePhotoEdits}
       onSetCover={id => reorderPhoto(photo.lotId, id, 0)}
       onDelete={id => deletePhotos([id])}

@@ -12,13 +12,21 @@ export function AutoCropBar(): ReactNode {
   const progress = useAutoCropBatch(state => state.progress);
   if (!progress) return null;
   const { doneCount, totalCount, startTime, stopBatch } = progress;
-  const remainingMs = ((Date.now() - startTime) / doneCount) * (totalCount - doneCount);
+  const remainingMs =
+    ((Date.now() - startTime) / doneCount) * (totalCount - doneCount);
 
   return (
     <ActionBar>
       <View className="flex-1">
-        <Text variant="strong" className="tabular-nums">{`Auto cropping ${doneCount + 1} of ${totalCount}`}</Text>
-        <Text variant="caption">{doneCount > 0 ? `About ${formatDistanceStrict(0, remainingMs, { roundingMethod: "ceil" })} left` : "Starting…"}</Text>
+        <Text
+          variant="strong"
+          className="tabular-nums"
+        >{`Auto cropping ${doneCount + 1} of ${totalCount}`}</Text>
+        <Text variant="caption">
+          {doneCount > 0
+            ? `About ${formatDistanceStrict(0, remainingMs, { roundingMethod: "ceil" })} left`
+            : "Starting…"}
+        </Text>
       </View>
       <Button label="Stop" onPress={stopBatch} />
     </ActionBar>

@@ -20,13 +20,16 @@ export function PhotoBrowser({ auctionId }: { auctionId: string }): ReactNode {
   const groups = usePhotoGroups(auctionId);
   const canEdit = useWritePermission("photo.edit", auctionId);
   const isAutoCropping = useAutoCropBatch(state => state.progress !== null);
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
+    new Set(),
+  );
   const allPhotos = groups.flatMap(group => group.photos);
   const selectedPhotos = allPhotos.filter(photo => selectedIds.has(photo.id));
   const hasSelection = selectedPhotos.length > 0;
 
   const clearSelection = (): void => setSelectedIds(new Set());
-  const selectAll = (): void => setSelectedIds(new Set(allPhotos.map(photo => photo.id)));
+  const selectAll = (): void =>
+    setSelectedIds(new Set(allPhotos.map(photo => photo.id)));
 
   function togglePhotos(photos: readonly Photo[]): void {
     const nextIds = new Set(selectedIds);
@@ -43,24 +46,59 @@ export function PhotoBrowser({ auctionId }: { auctionId: string }): ReactNode {
     else navigation.navigate("PhotoEditor", { auctionId, photoId: photo.id });
   }
 
-  useShortcuts({ "mod+a": canEdit ? selectAll : undefined, Escape: clearSelection });
+  useShortcuts({
+    "mod+a": canEdit ? selectAll : undefined,
+    Escape: clearSelection,
+  });
 
   return (
     <Screen>
-      <ScreenHeader title={hasSelection ? `${selectedPhotos.length} of ${allPhotos.length} selected` : "Photos"}>
+      <ScreenHeader
+        title={
+          hasSelection
+            ? `${selectedPhotos.length} of ${allPhotos.length} selected`
+            : "Photos"
+        }
+      >
         {canEdit && allPhotos.length > 0 && (
-          <Button label={hasSelection ? "Clear" : "Select all"} onPress={hasSelection ? clearSelection : selectAll} />
+          <Button
+            label={hasSelection ? "Clear" : "Select all"}
+            onPress={hasSelection ? clearSelection : selectAll}
+          />
         )}
       </ScreenHeader>
       {allPhotos.length === 0 ? (
-        <EmptyState icon="images" title="No photos yet" message="Every photo in this auction shows here, grouped by lot.">
-          {canEdit && <Button variant="primary" icon="camera" label="Take photos" onPress={() => navigation.navigate("Camera", { auctionId })} />}
+        <EmptyState
+          icon="images"
+          title="No photos yet"
+          message="Every photo in this auction shows here, grouped by lot."
+        >
+          {canEdit && (
+            <Button
+              variant="primary"
+              icon="camera"
+              label="Take photos"
+              onPress={() => navigation.navigate("Camera", { auctionId })}
+            />
+          )}
         </EmptyState>
       ) : (
-        <PhotoGrid groups={groups} canEdit={canEdit} selectedIds={selectedIds} onToggle={togglePhotos} onPress={handlePhotoPress} />
+        <PhotoGrid
+          groups={groups}
+          canEdit={canEdit}
+          selectedIds={selectedIds}
+          onToggle={togglePhotos}
+          onPress={handlePhotoPress}
+        />
       )}
       <AutoCropBar />
-      {hasSelection && !isAutoCropping && <SelectionBar auctionId={auctionId} photos={selectedPhotos} onClear={clearSelection} />}
+      {hasSelection && !isAutoCropping && (
+        <SelectionBar
+          auctionId={auctionId}
+          photos={selectedPhotos}
+          onClear={clearSelection}
+        />
+      )}
     </Screen>
   );
 }

@@ -20,26 +20,65 @@ type SelectionProps = {
   onPress: (photo: Photo) => void;
 };
 
-type SelectToggleProps = { label: string; isChecked: boolean; onPress: () => void; className?: string };
+type SelectToggleProps = {
+  label: string;
+  isChecked: boolean;
+  onPress: () => void;
+  className?: string;
+};
 
-function SelectToggle({ label, isChecked, onPress, className }: SelectToggleProps): ReactNode {
+function SelectToggle({
+  label,
+  isChecked,
+  onPress,
+  className,
+}: SelectToggleProps): ReactNode {
   return (
-    <Pressable role="checkbox" aria-label={label} aria-checked={isChecked} onPress={onPress} className={mergeClasses("size-11 items-center justify-center rounded-full active:opacity-70", className)}>
-      <View className={mergeClasses("size-6 items-center justify-center rounded-full border-2", isChecked ? "border-primary bg-primary" : "border-muted bg-card/80")}>
-        {isChecked && <Icon name="check" size={16} className="text-on-primary" />}
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      className={mergeClasses(
+        "size-11 items-center justify-center rounded-full active:opacity-70",
+        className,
+      )}
+    >
+      <View
+        className={mergeClasses(
+          "size-6 items-center justify-center rounded-full border-2",
+          isChecked ? "border-primary bg-primary" : "border-muted bg-card/80",
+        )}
+      >
+        {isChecked && (
+          <Icon name="check" size={16} className="text-on-primary" />
+        )}
       </View>
     </Pressable>
   );
 }
 
-function LotPhotos({ lot, photos, canEdit, selectedIds, onToggle, onPress }: PhotoGroup & SelectionProps): ReactNode {
+function LotPhotos({
+  lot,
+  photos,
+  canEdit,
+  selectedIds,
+  onToggle,
+  onPress,
+}: PhotoGroup & SelectionProps): ReactNode {
   return (
     <View className="px-3 pb-3">
       <View className="min-h-11 flex-row items-center gap-2 px-1">
         <LotTag lotNumber={lot.lotNumber} />
-        <Text variant="strong" numberOfLines={1} className="flex-1">{lot.title || "Untitled lot"}</Text>
+        <Text variant="strong" numberOfLines={1} className="flex-1">
+          {lot.title || "Untitled lot"}
+        </Text>
         {canEdit && (
-          <SelectToggle label={`Select lot ${lot.lotNumber}`} isChecked={photos.every(photo => selectedIds.has(photo.id))} onPress={() => onToggle(photos)} />
+          <SelectToggle
+            label={`Select lot ${lot.lotNumber}`}
+            isChecked={photos.every(photo => selectedIds.has(photo.id))}
+            onPress={() => onToggle(photos)}
+          />
         )}
       </View>
       <View className="flex-row flex-wrap">
@@ -56,11 +95,24 @@ function LotPhotos({ lot, photos, canEdit, selectedIds, onToggle, onPress }: Pho
                 onLongPress={() => onToggle([photo])}
                 className="rounded-xl hover:opacity-90 active:opacity-70"
               >
-                <PhotoImage photo={photo} contentFit="contain" className="aspect-square w-full">
-                  {isSelected && <View className="absolute inset-0 rounded-xl border-[3px] border-primary" />}
+                <PhotoImage
+                  photo={photo}
+                  contentFit="contain"
+                  className="aspect-square w-full"
+                >
+                  {isSelected && (
+                    <View className="absolute inset-0 rounded-xl border-[3px] border-primary" />
+                  )}
                 </PhotoImage>
               </Pressable>
-              {canEdit && <SelectToggle label={`Select ${name}`} isChecked={isSelected} onPress={() => onToggle([photo])} className="absolute top-1 right-1" />}
+              {canEdit && (
+                <SelectToggle
+                  label={`Select ${name}`}
+                  isChecked={isSelected}
+                  onPress={() => onToggle([photo])}
+                  className="absolute top-1 right-1"
+                />
+              )}
             </View>
           );
         })}
@@ -69,7 +121,10 @@ function LotPhotos({ lot, photos, canEdit, selectedIds, onToggle, onPress }: Pho
   );
 }
 
-export function PhotoGrid({ groups, ...selectionProps }: SelectionProps & { groups: PhotoGroup[] }): ReactNode {
+export function PhotoGrid({
+  groups,
+  ...selectionProps
+}: SelectionProps & { groups: PhotoGroup[] }): ReactNode {
   const columnCount = LOT_COLUMN_COUNTS[useLayout()];
   return (
     <View className="flex-1 tablet:px-2">
@@ -79,7 +134,9 @@ export function PhotoGrid({ groups, ...selectionProps }: SelectionProps & { grou
         keyExtractor={group => group.lot.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: 40 }}
-        renderItem={({ item: group }) => <LotPhotos {...group} {...selectionProps} />}
+        renderItem={({ item: group }) => (
+          <LotPhotos {...group} {...selectionProps} />
+        )}
       />
     </View>
   );

@@ -11,16 +11,26 @@ import { deletePhotos, savePhotoEdits } from "@/lib/catalog/photo-actions";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
 import { useLayout } from "@/lib/theme/use-layout";
 
-type SelectionBarProps = { auctionId: string; photos: readonly Photo[]; onClear: () => void };
+type SelectionBarProps = {
+  auctionId: string;
+  photos: readonly Photo[];
+  onClear: () => void;
+};
 
-export function SelectionBar({ auctionId, photos, onClear }: SelectionBarProps): ReactNode {
+export function SelectionBar({
+  auctionId,
+  photos,
+  onClear,
+}: SelectionBarProps): ReactNode {
   const isPhone = useLayout() === "phone";
   const [isMoveDialogOpen, setIsMoveDialogOpen] = useState(false);
   const ActionButton = isPhone ? TileButton : Button;
   const photoIds = photos.map(photo => photo.id);
 
   function rotateSelection(degrees: number): void {
-    savePhotoEdits(photos.map(photo => ({ id: photo.id, edit: rotateEdit(photo, degrees) })));
+    savePhotoEdits(
+      photos.map(photo => ({ id: photo.id, edit: rotateEdit(photo, degrees) })),
+    );
   }
 
   function deleteSelection(): void {
@@ -33,17 +43,40 @@ export function SelectionBar({ auctionId, photos, onClear }: SelectionBarProps):
   const cropSelection = (): void => void runAutoCropBatch(photoIds);
   const openMoveDialog = (): void => setIsMoveDialogOpen(true);
 
-  useShortcuts({ l: rotateLeft, r: rotateRight, a: cropSelection, m: openMoveDialog, Delete: deleteSelection });
+  useShortcuts({
+    l: rotateLeft,
+    r: rotateRight,
+    a: cropSelection,
+    m: openMoveDialog,
+    Delete: deleteSelection,
+  });
 
   return (
     <ActionBar className="justify-center gap-1.5 tablet:gap-2">
-      <ActionButton icon="rotate-ccw" label={isPhone ? "Left" : "Rotate left"} onPress={rotateLeft} />
-      <ActionButton icon="rotate-cw" label={isPhone ? "Right" : "Rotate right"} onPress={rotateRight} />
-      <ActionButton icon="wand-sparkles" label={isPhone ? "Auto" : "Auto crop"} onPress={cropSelection} />
+      <ActionButton
+        icon="rotate-ccw"
+        label={isPhone ? "Left" : "Rotate left"}
+        onPress={rotateLeft}
+      />
+      <ActionButton
+        icon="rotate-cw"
+        label={isPhone ? "Right" : "Rotate right"}
+        onPress={rotateRight}
+      />
+      <ActionButton
+        icon="wand-sparkles"
+        label={isPhone ? "Auto" : "Auto crop"}
+        onPress={cropSelection}
+      />
       <ActionButton icon="folder-input" label="Move" onPress={openMoveDialog} />
       <ActionButton icon="trash-2" label="Delete" onPress={deleteSelection} />
       {isMoveDialogOpen && (
-        <MovePhotosDialog auctionId={auctionId} photos={photos} onMoved={onClear} onClose={() => setIsMoveDialogOpen(false)} />
+        <MovePhotosDialog
+          auctionId={auctionId}
+          photos={photos}
+          onMoved={onClear}
+          onClose={() => setIsMoveDialogOpen(false)}
+        />
       )}
     </ActionBar>
   );
