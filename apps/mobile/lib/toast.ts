@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { create } from "zustand";
 
 const DURATION_MS = 4000;
@@ -12,9 +13,20 @@ type ToastOptions = {
 
 export type Toast = ToastOptions & { id: number };
 
-export const useToastStore = create<{ toasts: Toast[] }>(() => ({
-  toasts: [],
-}));
+export const useToastStore = create<{ toasts: Toast[]; isAtTop: boolean }>(
+  () => ({
+    toasts: [],
+    isAtTop: false,
+  }),
+);
+
+/** Shows toasts at the top while the caller, whose controls they would cover, is mounted. */
+export function useToastsAtTop(): void {
+  useEffect(() => {
+    useToastStore.setState({ isAtTop: true });
+    return () => useToastStore.setState({ isAtTop: false });
+  }, []);
+}
 
 let lastToastId = 0;
 

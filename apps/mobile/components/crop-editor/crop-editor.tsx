@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
 import { hasKnownSize, type ImageEdit } from "@/lib/photos/editable-image";
 import { useLayout } from "@/lib/theme/use-layout";
+import { useToastsAtTop } from "@/lib/toast";
 
 import { getEditShortcuts, ShortcutLegend } from "./crop-shortcuts";
 import { CropStage } from "./crop-stage";
@@ -68,6 +69,7 @@ export function CropEditor({
     onDelete(image.id);
   }
 
+  useToastsAtTop();
   useShortcuts({
     ...getEditShortcuts(commands),
     o: () => setIsComparing(!isComparing),

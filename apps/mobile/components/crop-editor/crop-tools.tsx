@@ -122,7 +122,7 @@ export function CropTools({
           className="desktop:grow"
         />
         <IconButton
-          icon="square-split-horizontal"
+          icon="eye"
           label="Hold to compare"
           disabled={isUnedited}
           onPressIn={() => onCompare(true)}

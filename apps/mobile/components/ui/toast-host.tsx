@@ -11,6 +11,8 @@ import { Text } from "./text";
 
 /** Clears the floating tabs, a screen's action bar and the shutter. */
 const BOTTOM_OFFSET = 124;
+/** Over a header's title, between the buttons at its ends. */
+const TOP_STYLE = { marginTop: 12, marginLeft: 52, marginRight: 76 };
 
 function ToastItem({ id, message, isError, action }: Toast): ReactNode {
   return (
@@ -48,17 +50,16 @@ function ToastItem({ id, message, isError, action }: Toast): ReactNode {
 export function ToastHost(): ReactNode {
   const toasts = useToastStore(state => state.toasts);
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const bottom = Math.max(
-    keyboardHeight + 12,
-    useSafeAreaInsets().bottom + BOTTOM_OFFSET,
-  );
+  const isAtTop = useToastStore(state => state.isAtTop);
+  const insets = useSafeAreaInsets();
+  const bottom = Math.max(keyboardHeight + 12, insets.bottom + BOTTOM_OFFSET);
 
   return (
     <View
       aria-live="polite"
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center gap-2"
-      style={{ bottom }}
+      style={isAtTop ? { ...TOP_STYLE, top: insets.top } : { bottom }}
     >
       {toasts.map(toast => (
         <ToastItem key={toast.id} {...toast} />

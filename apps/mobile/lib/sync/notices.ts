@@ -1,3 +1,4 @@
+import { getFirstItem, groupItems } from "@lotwright/core/collections";
 import type { Conflict } from "@lotwright/core/contract/base";
 import { getEngine } from "@/lib/session/workspace";
 import { showToast } from "@/lib/toast";
@@ -26,18 +27,29 @@ export function getFieldLabel(field: string): string {
   );
 }
 
+/** A crop is relative to its rotation, so the two are restored together. */
+function getConflictSubject({ field }: Conflict): string {
+  return field === "rotation" ? "crop" : field;
+}
+
 function showConflict(
   { entity, entityId }: PendingChange,
-  { field, editor, replacedValue }: Conflict,
+  conflicts: Conflict[],
 ): void {
+  const { field, editor } = getFirstItem(conflicts);
+  const replacedValues = Object.fromEntries(
+    conflicts.map(conflict => [conflict.field, conflict.replacedValue]),
+  );
   showToast({
     message: `Your edit replaced ${editor}'s ${getFieldLabel(field)}`,
     action: {
       label: "Restore theirs",
       onPress: () =>
-        getEngine().mutations.updateRow(entity as UpdatableEntity, entityId, {
-          [field]: replacedValue,
-        }),
+        getEngine().mutations.updateRow(
+          entity as UpdatableEntity,
+          entityId,
+          replacedValues,
+        ),
     },
   });
 }
@@ -45,8 +57,11 @@ function showConflict(
 export function showSyncNotice(notice: SyncNotice): void {
   switch (notice.type) {
     case "conflict":
-      for (const conflict of notice.conflicts)
-        showConflict(notice.change, conflict);
+      for (const conflicts of groupItems(
+        notice.conflicts,
+        getConflictSubject,
+      ).values())
+        showConflict(notice.change, conflicts);
       break;
     case "refusal":
       showToast({

@@ -13,7 +13,7 @@ import {
 import { filterLots } from "@/lib/catalog/lot-filters";
 import {
   addPhoto,
-  deletePhoto,
+  deletePhotos,
   showPhotoSaveError,
 } from "@/lib/catalog/photo-actions";
 import type { LocalPhoto } from "@/lib/device/local-photo";
@@ -93,7 +93,7 @@ export class CaptureSession {
       const lot = this.findCurrentLot();
       const lastPhoto =
         lot && getEngine().replica.listRows("photo", "lotId", lot.id).at(-1);
-      if (lastPhoto) deletePhoto(lastPhoto.id);
+      if (lastPhoto) deletePhotos([lastPhoto.id]);
     });
   }
 
