@@ -28,6 +28,14 @@ const config: ExpoConfig = {
     "expo-secure-store",
     "expo-sqlite",
     [
+      "expo-audio",
+      {
+        microphonePermission:
+          "Lotwright uses the microphone to take dictation.",
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
       "expo-camera",
       { cameraPermission: "Lotwright uses the camera to photograph lots." },
     ],

@@ -16,6 +16,7 @@ import { PhotosScreen } from "./photos";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { SignUpScreen } from "./sign-up";
+import { VoiceScreen } from "./voice";
 
 function useIsSignedIn(): boolean {
   return useSessionStore(state => state.status === "signedIn");
@@ -56,6 +57,7 @@ export const RootStack = createNativeStackNavigator({
           // The back swipe on iOS would compete with dragging the frame.
           options: { gestureEnabled: false },
         },
+        Voice: { screen: VoiceScreen, linking: "auction/:auctionId/voice" },
       },
     },
     SignedOut: {

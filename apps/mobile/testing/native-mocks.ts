@@ -26,6 +26,7 @@ jest.mock("expo-linking", () => ({
   createURL: () => "lotwright://",
   openSettings: jest.fn(),
 }));
+jest.mock("expo-audio", () => require("./audio-mock"));
 jest.mock("expo-camera", () => require("./camera-mock"));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual(

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Lot } from "@lotwright/core/entities/lot";
+import { DictateButton } from "@/components/voice/dictate-button";
 import { useWritePermission } from "@/lib/session/hooks";
 
 import { DescribeButton } from "./describe-button";
@@ -14,6 +15,7 @@ export function LotToolbar({ lot }: { lot: Lot }): ReactNode {
   return (
     <View className="flex-row gap-2">
       <DescribeButton lot={lot} />
+      <DictateButton lot={lot} />
     </View>
   );
 }

@@ -74,7 +74,7 @@ export function restoreRows(
 }
 
 /** Concatenates text fields. For other fields, `later` takes precedence. */
-export function mergeFields(
+function mergeFields(
   earlier: DictatedFields,
   later: DictatedFields,
 ): DictatedFields {
@@ -145,4 +145,16 @@ export function resolveDoubt(
     rowId,
     alternative.targetRowId,
   );
+}
+
+/** Merges a dictation about one lot. Doubtful row breaks revert to text. */
+export function mergeAllRows({ rows }: Dictation): DictatedFields {
+  return rows
+    .map(row => {
+      const alternative = row.doubts[0]?.alternative;
+      return alternative?.type === "join"
+        ? { ...row.fields, title: getAlternativeTitle(row, alternative) }
+        : row.fields;
+    })
+    .reduce(mergeFields, {});
 }

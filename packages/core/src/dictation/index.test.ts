@@ -38,6 +38,9 @@ test.each([
     "Lot 3, gate. Next, sign. Lot 3, quantity 2. Next, sled.",
     ["3 gate", "4 sign", "5 sled"],
   ],
+  ["Lot3, gate.|With posts.", ["3 gate with posts"]],
+  ["Lot 3.|Winchester 94 rifle.", ["3 Winchester 94 rifle"]],
+  ["lot 3 gate pause|hello|resume next sled", ["3 gate", "4 sled"]],
   ["Sled.", ["50 Sled"]],
   ["Next, sled.", ["50 sled"]],
   ["Lot number.|Nine, sled.", ["9 sled"]],
@@ -83,6 +86,7 @@ test.each([
   "deck with pause button",
   "truck with clean title",
   "grand piano",
+  ".22 caliber rifle",
   "5-gallon crock (cracked)",
 ])("retains %j as a title", title => {
   expect(parseTranscript(`Lot 30, ${title}`)).toEqual([
@@ -101,6 +105,9 @@ test.each([
 
 test.each([
   ["lot thirty four stools", ["34? stools"]],
+  ["lot 3 gate|black four sled", ["3 gate", "4? sled"]],
+  ["lot 3 gate|lots of red sled", ["3? gate lots of red sled"]],
+  ["Lot 3, gate, estimate 40.|To 60.", ["3? gate to 60"]],
   ["Lot ate, sled", ["8? sled"]],
   ["lot thirty for, sled", ["34? sled"]],
   ["lot 9 a sled", ["9? a sled"]],

@@ -1,4 +1,5 @@
 import { applyCommand, undoLastCommand } from "./apply-command";
+import { checkContinuation } from "./continuation";
 import { parseUtterance } from "./parse-utterance";
 import { fitTitle, formatQuestion, listVisibleRows } from "./rows";
 import type { DictatedFields, Dictation, Utterance } from "./types";
@@ -28,13 +29,13 @@ export function applyUtterance(
     );
   }
 
-  const { commands, pausedTexts, isPaused } = parseUtterance(
-    text,
-    dictation.isPaused,
-  );
+  const { commands, pausedTexts, isPaused } = parseUtterance(text, dictation);
   let result = dictation;
-  for (const command of commands)
+  for (const [index, parsedCommand] of commands.entries()) {
+    const command =
+      index === 0 ? checkContinuation(dictation, parsedCommand) : parsedCommand;
     result = { ...applyCommand(result, command, clipId), lastCommand: command };
+  }
   return {
     ...result,
     isPaused,

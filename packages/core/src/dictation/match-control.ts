@@ -120,12 +120,11 @@ export function matchPause(
   index: number,
 ): Match<Command> | null {
   const endIndex = matchPhrase(tokens, index, PAUSE_PHRASES);
-  if (
-    endIndex === null ||
-    !isClauseBoundary(tokens, index) ||
-    !isClauseBoundary(tokens, endIndex)
-  )
-    return null;
+  if (endIndex === null || !isClauseBoundary(tokens, endIndex)) return null;
+  const isLastWord =
+    endIndex === tokens.length &&
+    !DETERMINERS.has(getPreviousWord(tokens, index));
+  if (!isClauseBoundary(tokens, index) && !isLastWord) return null;
   return { value: { type: "pause" }, endIndex };
 }
 

@@ -47,7 +47,10 @@ function isFieldLabel(
   const isClauseStart = isClauseBoundary(tokens, index);
   const isClauseEnd = isClauseBoundary(tokens, endIndex);
   // Vehicles have titles and books have title pages.
-  if (field === "title" || isClauseEnd) return isClauseStart && isClauseEnd;
+  if (field === "title") return isClauseStart && isClauseEnd;
+  // Any adjective can precede a final "condition": "rusty condition, no key".
+  if (isClauseEnd && (field === "condition" || endIndex === tokens.length))
+    return isClauseStart;
   if (getWord(tokens, endIndex) === "of") return false;
 
   const previousWord = getPreviousWord(tokens, index);

@@ -29,9 +29,9 @@ const NUMBER_HOMOPHONES = new Map(
     ate: 8,
   }),
 );
-const LOT_HOMOPHONES = createWordSet(
-  "lots lott lat lock locked log lost loft slot plot not what light law lux",
-);
+/** Words that a recognizer substitutes for "lot": "lock", "love", "plot", "bought". */
+const LOT_SUBSTITUTE_PATTERN =
+  /^([bfps]?l[aeiou][a-z]{0,3}|locked|all|not|got|what|while|bought|number|item)$/;
 /** Words that make "lot" a noun of the text: "box lot", "matches lot 4". */
 const LOT_MODIFIERS = createWordSet(
   `box job mixed tray shelf group large small bulk parking a the this that
@@ -106,6 +106,7 @@ function matchHomophone(
   if (!digit) return null;
   return createLotMatch(tens + digit, index + 1, {
     question: `Heard “${word}”. Is this lot ${tens + digit}?`,
+    affectsNumbering: true,
   });
 }
 
@@ -123,12 +124,15 @@ function matchLotNumber(tokens: Token[], index: number): LotMatch | null {
   if (isPhraseBoundary(tokens, endIndex))
     return createLotMatch(value, endIndex);
 
-  const canTakeUnit = value >= 20 && value % 10 === 0;
+  const canTakeUnit =
+    value >= 20 &&
+    value % 10 === 0 &&
+    // Unlike "tree" or "free", these words do not start a title.
+    (isClauseBoundary(tokens, endIndex + 1) ||
+      ["to", "too", "for"].includes(getWord(tokens, endIndex)));
   const extendedMatch =
     matchSuffix(tokens, longest) ??
-    (canTakeUnit && isClauseBoundary(tokens, endIndex + 1)
-      ? matchHomophone(tokens, endIndex, value)
-      : null);
+    (canTakeUnit ? matchHomophone(tokens, endIndex, value) : null);
   if (extendedMatch) return extendedMatch;
 
   // The last words of the number may be a count: "twenty two chairs".
@@ -144,47 +148,50 @@ function matchLotNumber(tokens: Token[], index: number): LotMatch | null {
   );
 }
 
-/** Matches "lot 7", "lot number twelve B" and likely misrecognitions of them. */
-export function matchLot(tokens: Token[], index: number): LotMatch | null {
-  const word = getWord(tokens, index);
-  const isMisrecognized = index === 0 && LOT_HOMOPHONES.has(word);
-  if (word !== "lot" && !isMisrecognized) return null;
+/** Adds a doubt that reverts `match`, which starts at `index`, to text. */
+function markAsPossibleText(
+  tokens: Token[],
+  index: number,
+  { value, endIndex }: LotMatch,
+): LotMatch {
+  return createLotMatch(
+    value.lotNumber,
+    endIndex,
+    createJoinDoubt(getSourceText(tokens, index, endIndex)),
+  );
+}
 
+/** Matches "lot 7" or "lot number twelve B". */
+export function matchLot(tokens: Token[], index: number): LotMatch | null {
+  if (getWord(tokens, index) !== "lot") return null;
   const isClauseStart = isClauseBoundary(tokens, index);
   if (!isClauseStart && isClauseBoundary(tokens, index + 1)) return null;
 
   const numberIndex = skipWords(tokens, index + 1, NUMBER_LEAD_WORDS);
   const match = matchLotNumber(tokens, numberIndex);
-  if (!match)
-    return isClauseStart && !isMisrecognized
-      ? matchHomophone(tokens, numberIndex)
-      : null;
-  if (!isMisrecognized && !LOT_MODIFIERS.has(getPreviousWord(tokens, index)))
-    return match;
-  return createLotMatch(
-    match.value.lotNumber,
-    match.endIndex,
-    createJoinDoubt(getSourceText(tokens, index, match.endIndex)),
-  );
+  if (!match) return isClauseStart ? matchHomophone(tokens, numberIndex) : null;
+  return LOT_MODIFIERS.has(getPreviousWord(tokens, index))
+    ? markAsPossibleText(tokens, index, match)
+    : match;
 }
 
-/** Matches "12, brass lamp" or "number 12, brass lamp" at an utterance's start. */
-export function matchBareLotNumber(
+/** Matches an utterance whose "lot" is missing ("12, lamp") or misrecognized ("lock 12 lamp"). */
+export function matchProbableLot(
   tokens: Token[],
   index: number,
 ): LotMatch | null {
   if (index > 0) return null;
-  const hasLabel = ["number", "item"].includes(getWord(tokens, 0));
-  const match = matchLotNumber(tokens, hasLabel ? 1 : 0);
-  if (
-    !match ||
-    match.endIndex === tokens.length ||
-    !isClauseBoundary(tokens, match.endIndex)
-  )
+  const bareMatch = matchLotNumber(tokens, 0);
+  if (bareMatch) {
+    const { endIndex } = bareMatch;
+    const isOwnClause =
+      endIndex < tokens.length && isClauseBoundary(tokens, endIndex);
+    return isOwnClause ? markAsPossibleText(tokens, 0, bareMatch) : null;
+  }
+
+  const word = getWord(tokens, 0);
+  if (!LOT_SUBSTITUTE_PATTERN.test(word) || isClauseBoundary(tokens, 1))
     return null;
-  return createLotMatch(
-    match.value.lotNumber,
-    match.endIndex,
-    createJoinDoubt(getSourceText(tokens, 0, match.endIndex)),
-  );
+  const match = matchLotNumber(tokens, 1);
+  return match && markAsPossibleText(tokens, 0, match);
 }

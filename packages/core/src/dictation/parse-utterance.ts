@@ -5,7 +5,7 @@ import {
   matchScratch,
 } from "./match-control";
 import { matchDimensions, matchFieldLabel } from "./match-fields";
-import { matchBareLotNumber, matchLot } from "./match-lot";
+import { matchLot, matchProbableLot } from "./match-lot";
 import {
   matchEstimate,
   matchMissingValue,
@@ -20,7 +20,7 @@ import {
   type Token,
   tokenizeUtterance,
 } from "./tokens";
-import type { Command } from "./types";
+import type { Command, Dictation } from "./types";
 
 /** In order of precedence. */
 const MATCHERS = [
@@ -33,7 +33,6 @@ const MATCHERS = [
   matchStartingBid,
   matchDimensions,
   matchFieldLabel,
-  matchBareLotNumber,
   matchMissingValue,
 ];
 /** Words that belong to the command after them: "okay, and the next lot". */
@@ -41,12 +40,16 @@ const COMMAND_LEAD_WORDS = createWordSet(
   "okay ok alright um uh and so now then the",
 );
 
-function matchCommand(tokens: Token[], index: number): Match<Command> | null {
+function matchCommand(
+  tokens: Token[],
+  index: number,
+  isTextExpected: boolean,
+): Match<Command> | null {
   for (const matcher of MATCHERS) {
     const match = matcher(tokens, index);
     if (match) return match;
   }
-  return null;
+  return isTextExpected ? null : matchProbableLot(tokens, index);
 }
 
 /** Returns the end of the text before `commandIndex`, excluding lead-in clauses. */
@@ -71,10 +74,12 @@ function findTextEnd(
 function matchStatement(
   tokens: Token[],
   startIndex: number,
-  isFieldValue: boolean,
+  previousCommand: Command | null,
 ): Match<Command[]> {
+  const isFieldValue = previousCommand?.type === "field";
+  const isTextExpected = isFieldValue || previousCommand?.type === "lot";
   for (let index = startIndex; index < tokens.length; index += 1) {
-    const match = matchCommand(tokens, index);
+    const match = matchCommand(tokens, index, isTextExpected);
     if (!match) continue;
     const leadIndex = findTextEnd(tokens, startIndex, index);
     // "Okay" is the value in "condition okay, next".
@@ -99,12 +104,12 @@ type ParsedUtterance = {
 
 export function parseUtterance(
   text: string,
-  isInitiallyPaused: boolean,
+  dictation: Dictation,
 ): ParsedUtterance {
   const tokens = tokenizeUtterance(text);
   const commands: Command[] = [];
   const pausedTexts: string[] = [];
-  let isPaused = isInitiallyPaused;
+  let { isPaused } = dictation;
   let index = 0;
 
   while (index < tokens.length) {
@@ -121,7 +126,7 @@ export function parseUtterance(
       const statement = matchStatement(
         tokens,
         index,
-        commands.at(-1)?.type === "field",
+        commands.at(-1) ?? dictation.lastCommand,
       );
       commands.push(...statement.value);
       index = statement.endIndex;

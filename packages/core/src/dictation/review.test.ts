@@ -57,3 +57,10 @@ test("appending retains both the existing and the dictated text", () => {
     condition: "Worn; rust",
   });
 });
+
+test("rows counted from a doubtful number are deselected", () => {
+  const rows = reviewText(
+    "lot thirty four stools next sled next gate lot 9 sign",
+  );
+  expect(rows.map(row => row.isSelected)).toEqual([false, false, false, true]);
+});

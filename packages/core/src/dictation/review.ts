@@ -16,9 +16,22 @@ export type ReviewedRow = {
   isSelected: boolean;
 };
 
-function findQuestion(row: DraftRow, lot?: Lot): string | undefined {
+function hasNumberingDoubt(row: DraftRow): boolean {
+  return row.doubts.some(
+    doubt => doubt.alternative || "affectsNumbering" in doubt,
+  );
+}
+
+/** `doubtfulRow` is the doubtful row from which this one's number is counted. */
+function findQuestion(
+  row: DraftRow,
+  lot?: Lot,
+  doubtfulRow?: DraftRow,
+): string | undefined {
   const [doubt] = row.doubts;
   if (doubt) return formatQuestion(row, doubt);
+  if (doubtfulRow)
+    return `Counted from lot ${doubtfulRow.lotNumber}. Is that one right?`;
   return lot && row.numberSource === "provisional"
     ? `Lot ${lot.lotNumber} was added since you spoke. Is it the same item?`
     : undefined;
@@ -32,6 +45,7 @@ export function reviewRows(
 ): ReviewedRow[] {
   const lotsByNumber = new Map(lots.map(lot => [lot.lotNumber, lot]));
   const usedNumbers = new Set<string>();
+  const doubtfulRowsById = new Map<number | null, DraftRow | undefined>();
 
   return rows.map(row => {
     const lot = lotsByNumber.get(row.lotNumber);
@@ -41,8 +55,15 @@ export function reviewRows(
       : fieldError;
     usedNumbers.add(row.lotNumber);
 
-    const question = findQuestion(row, lot);
-    const isComplete = !question && Object.keys(patch).length > 0;
+    const doubtfulRow =
+      row.numberSource === "explicit"
+        ? undefined
+        : doubtfulRowsById.get(row.previousRowId);
+    doubtfulRowsById.set(row.id, hasNumberingDoubt(row) ? row : doubtfulRow);
+
+    const question = findQuestion(row, lot, doubtfulRow);
+    const hasContent = lot ? Object.keys(patch).length > 0 : !!patch.title;
+    const isComplete = !question && hasContent;
     const isSelected = !error && (row.isSelected ?? isComplete);
     return { row, lot, patch, question, error, isSelected };
   });

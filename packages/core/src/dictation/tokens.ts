@@ -11,8 +11,9 @@ export type Token = {
 /** A parsed value and the index of the first token after it. */
 export type Match<Value> = { value: Value; endIndex: number };
 
+// Matches a word, retaining the punctuation inside "1,200", "12.50" and ".22".
 const TOKEN_PATTERN =
-  /[("“]?[$€£]?((?:\d+(?:,\d{3}(?!\d))*(?:\.\d+)?|[^\s,.;:!?()"“”#…–—-])[^\s,.;:!?()"“”#…–—-]*)/g;
+  /[("“]?[$€£]?(lot(?=\d)|(?:(?<![\w.])\.\d|\d+(?:,\d{3}(?!\d))*(?:\.\d+)?|[^\s,.;:!?()"“”#…–—-])[^\s,.;:!?()"“”#…–—-]*)/gi;
 
 export function tokenizeUtterance(utterance: string): Token[] {
   const matches = [...utterance.matchAll(TOKEN_PATTERN)];
@@ -32,6 +33,12 @@ export function tokenizeUtterance(utterance: string): Token[] {
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.split(/\s+/));
 }
+
+/** Words with which an utterance continues the previous one. */
+export const CONNECTIVES = createWordSet(
+  `with without and or but plus in on of from by for to at about around circa
+  dated made marked signed has have includes including missing which that also`,
+);
 
 /** Returns "" if `index` is out of range. */
 export function getWord(tokens: Token[], index: number): string {

@@ -35,7 +35,7 @@ export type Alternative =
 
 /** Without a `question`, one is derived from the alternative. */
 export type Doubt =
-  | { question: string; alternative?: Alternative }
+  | { question: string; alternative?: Alternative; affectsNumbering?: true }
   | { question?: undefined; alternative: Alternative };
 
 export type Command = { doubt?: Doubt } & (

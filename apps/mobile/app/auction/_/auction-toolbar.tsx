@@ -7,6 +7,7 @@ import { useLayout } from "@/lib/theme/use-layout";
 
 import { NewLotButton } from "./new-lot-button";
 import { ToolbarButton } from "./toolbar-button";
+import { VoiceBatchButton } from "./voice-batch-button";
 
 export function CameraButton({ auctionId }: { auctionId: string }): ReactNode {
   const navigation = useNavigation();
@@ -44,6 +45,7 @@ export function AuctionToolbar({
       {!isPhone && <CameraButton auctionId={auctionId} />}
       {!isPhone && <NewLotButton auctionId={auctionId} />}
       <PhotosButton auctionId={auctionId} />
+      <VoiceBatchButton auctionId={auctionId} />
     </View>
   );
 }
