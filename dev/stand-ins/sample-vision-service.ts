@@ -105,6 +105,14 @@ async function draftFromColors(
   };
 }
 
+function draftAuctionText({ knownFacts }: VisionPrompt): CatalogText {
+  const lotTitles = knownFacts.split("\n").slice(1);
+  return {
+    title: `${lotTitles[0]} and More`,
+    description: `Highlights of this sale: ${lotTitles.slice(0, 5).join("; ")}.`,
+  };
+}
+
 /** Recognizes the sample company's pictures, and drafts any other from its colors. */
 export function createSampleVisionService(): VisionService {
   let sampleFingerprints: Promise<Candidate<CatalogText>[]> | undefined;
@@ -116,7 +124,9 @@ export function createSampleVisionService(): VisionService {
       sampleFingerprints ??= fingerprintSampleObjects();
       await setTimeout(RESPONSE_DELAY_MS, undefined, { signal });
 
-      const image = getFirstItem(prompt.images);
+      const [image] = prompt.images;
+      if (!image) return draftAuctionText(prompt);
+
       const match = findNearest(
         await sampleFingerprints,
         await computeFingerprint(image),

@@ -80,3 +80,11 @@ export async function startModelServer(): Promise<ModelServer> {
   };
   return modelServer;
 }
+
+/** Blocks every reply of `model` until the returned function is called. */
+export function blockReplies(model: ModelServer): () => void {
+  const controller = new AbortController();
+  const unblocked = once(controller.signal, "abort");
+  model.handleRequest = () => unblocked.then(() => createCompletion());
+  return () => controller.abort();
+}

@@ -43,6 +43,8 @@ const settingsSchema = z
     VISION_URL: httpUrlSchema.optional(),
     VISION_MODEL: z.string().optional(),
     VISION_API_KEY: z.string().optional(),
+    VISION_REASONING_EFFORT: z.string().optional(),
+    VISION_TIMEOUT_SECONDS: z.coerce.number().positive().max(300).default(180),
   })
   .refine(
     settings =>

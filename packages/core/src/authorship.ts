@@ -7,6 +7,27 @@ export function listUserWrittenFields(lot: Lot): AiTextField[] {
   );
 }
 
+/** Lists the fields that the model may replace only with a person's consent. */
+export function listProtectedFields(lot: Lot): AiTextField[] {
+  return lot.isApproved
+    ? AI_TEXT_FIELDS.filter(field => lot[field].trim() !== "")
+    : listUserWrittenFields(lot);
+}
+
+/** Lists what people stated about the lot, as "label: value" lines. */
+export function listStatedFacts(lot: Lot): string[] {
+  const facts = [
+    ...listUserWrittenFields(lot),
+    "condition" as const,
+    "dimensions" as const,
+  ]
+    .filter(field => lot[field].trim() !== "")
+    .map(field => `${field}: ${lot[field]}`);
+  if (lot.quantity > 1) facts.push(`quantity: ${lot.quantity}`);
+  if (lot.aiHint) facts.push(`correction: ${lot.aiHint}`);
+  return facts;
+}
+
 /**
  * Returns the fields that follow from a person applying `patch`: edited text
  * becomes theirs, and approval is cleared unless `patch` sets it.

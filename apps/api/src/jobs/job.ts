@@ -19,6 +19,9 @@ export type Job<Payload> = {
 type EnqueueOptions = {
   /** Jobs that share a queue name run one at a time across all processes. */
   queueName?: string;
+  /** Replaces the waiting job that has the same key. */
+  jobKey?: string;
+  delayMs?: number;
 };
 
 /** Adds a job. Inside a transaction, it exists only if the transaction commits. */
@@ -26,10 +29,12 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
-  { queueName }: EnqueueOptions = {},
+  { queueName, jobKey, delayMs = 0 }: EnqueueOptions = {},
 ): Promise<void> {
   await database.execute(sql`
     select graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json, ${queueName ?? null}
+      ${job.name}, ${JSON.stringify(payload)}::json, ${queueName ?? null},
+      run_at => now() + make_interval(secs => ${delayMs / 1000}),
+      job_key => ${jobKey ?? null}
     )`);
 }

@@ -1,6 +1,11 @@
-import { describeLotJob } from "@/api/domains/describing/describe-lot-job";
+import { autoDescribeJob } from "@/api/domains/describing/auto-describe-job";
+import { describeLotsJob } from "@/api/domains/describing/describe-lots-job";
 import { pruneRecordsJob } from "@/api/domains/sync/prune-records-job";
 
 import type { Job } from "./job";
 
-export const JOBS: Job<never>[] = [describeLotJob, pruneRecordsJob];
+export const JOBS: Job<never>[] = [
+  autoDescribeJob,
+  describeLotsJob,
+  pruneRecordsJob,
+];

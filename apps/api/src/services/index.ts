@@ -35,6 +35,8 @@ export function createServices(settings: Settings): Services {
             url: settings.VISION_URL,
             model: settings.VISION_MODEL,
             apiKey: settings.VISION_API_KEY,
+            reasoningEffort: settings.VISION_REASONING_EFFORT,
+            timeoutMs: Math.ceil(settings.VISION_TIMEOUT_SECONDS * 1000),
           })
         : null,
   };

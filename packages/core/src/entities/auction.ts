@@ -24,6 +24,7 @@ export const auctionFieldsSchema = z.object({
     .nullable(),
   status: z.enum(EDITABLE_AUCTION_STATUSES),
   aiInstructions: aiInstructionsSchema,
+  isAutoDescribeEnabled: z.boolean(),
   assignedMemberIds: z.array(idSchema).max(500),
 });
 export type AuctionFields = z.infer<typeof auctionFieldsSchema>;
@@ -37,6 +38,14 @@ export const auctionSchema = syncedRowSchema.extend({
   nextLotNumber: z.int(),
   lotCount: z.int(),
   coverPhotos: z.array(imageReferenceSchema),
+  /** The latest batch of AI descriptions. `error` is why it ended early. */
+  aiBatch: z
+    .object({
+      id: z.string(),
+      startedAt: z.string(),
+      error: z.string().nullable(),
+    })
+    .nullable(),
   createdAt: z.string(),
 });
 export type Auction = z.infer<typeof auctionSchema>;
@@ -46,6 +55,8 @@ export const AUCTION_DEFAULTS = {
   saleDate: null,
   status: "draft",
   aiInstructions: "",
+  isAutoDescribeEnabled: false,
+  aiBatch: null,
   assignedMemberIds: [],
   source: "manual",
   externalId: null,

@@ -57,6 +57,14 @@ export const lotSchema = syncedRowSchema.extend({
   aiFields: z.array(z.enum(AI_TEXT_FIELDS)),
   /** Model output that was withheld so as not to overwrite a person's text. */
   aiSuggestion: catalogTextSchema.nullable(),
+  /** The text that the last AI write replaced, with its authorship. */
+  aiPreviousText: catalogTextSchema
+    .extend({ aiFields: z.array(z.enum(AI_TEXT_FIELDS)) })
+    .nullable(),
+  /** A person's correction for the model. It counts as a stated fact. */
+  aiHint: z.string(),
+  /** The batch that last queued the lot; null after a single request. */
+  aiBatchId: z.string().nullable(),
   /** True if the vision service declared its last output to be sample text. */
   isAiSample: z.boolean(),
 });
@@ -86,6 +94,9 @@ export const LOT_DEFAULTS = {
   aiError: null,
   aiFields: [],
   aiSuggestion: null,
+  aiPreviousText: null,
+  aiHint: "",
+  aiBatchId: null,
   isAiSample: false,
 } satisfies Partial<Lot>;
 

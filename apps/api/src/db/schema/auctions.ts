@@ -1,4 +1,5 @@
 import {
+  boolean,
   check,
   date,
   index,
@@ -27,6 +28,8 @@ export const auctions = pgTable(
     saleDate: date(),
     status: text().$type<Auction["status"]>().notNull(),
     aiInstructions: text().notNull(),
+    isAutoDescribeEnabled: boolean().notNull(),
+    aiBatch: jsonb().$type<Auction["aiBatch"]>(),
     assignedMemberIds: uuid().array().notNull(),
     source: text().$type<Auction["source"]>().notNull(),
     externalId: text(),

@@ -55,6 +55,9 @@ export const lots = pgTable(
     aiError: text(),
     aiFields: text().array().$type<AiTextField[]>().notNull(),
     aiSuggestion: jsonb().$type<CatalogText>(),
+    aiPreviousText: jsonb().$type<Lot["aiPreviousText"]>(),
+    aiHint: text().notNull(),
+    aiBatchId: uuid(),
     isAiSample: boolean().notNull(),
   },
   table => [

@@ -3,15 +3,17 @@ import { z } from "zod";
 import { catalogTextSchema } from "@lotwright/core/entities/lot";
 
 import { parseChatCompletion } from "./chat-completion";
-import {
-  VisionError,
-  type VisionPrompt,
-  type VisionService,
-} from "./vision-service";
+import { postWithRetry } from "./post-with-retry";
+import type { VisionPrompt, VisionService } from "./vision-service";
 
-type ChatVisionOptions = { url: string; model: string; apiKey?: string };
-
-const REQUEST_TIMEOUT_MS = 180_000;
+type ChatVisionOptions = {
+  url: string;
+  model: string;
+  apiKey?: string;
+  /** Omitted by default, since some servers reject the parameter. */
+  reasoningEffort?: string;
+  timeoutMs: number;
+};
 
 function buildRequestBody(
   model: string,
@@ -45,32 +47,26 @@ export function createChatVisionService({
   url,
   model,
   apiKey,
+  reasoningEffort,
+  timeoutMs,
 }: ChatVisionOptions): VisionService {
   return {
     isSample: false,
 
     async generateText(prompt, signal) {
-      const response = await fetch(`${url}/chat/completions`, {
-        method: "POST",
+      const responseBody = await postWithRetry(`${url}/chat/completions`, {
         headers: {
           "content-type": "application/json",
           ...(apiKey && { authorization: `Bearer ${apiKey}` }),
         },
-        body: JSON.stringify(buildRequestBody(model, prompt)),
-        signal: AbortSignal.any([
-          signal,
-          AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-        ]),
-      }).catch((cause: unknown) => {
-        throw new VisionError("The AI server did not answer.", { cause });
+        body: JSON.stringify({
+          ...buildRequestBody(model, prompt),
+          reasoning_effort: reasoningEffort,
+        }),
+        timeoutMs,
+        signal,
       });
-
-      if (!response.ok) {
-        throw new VisionError("The AI server could not handle the request.", {
-          cause: new Error(`HTTP ${response.status}: ${await response.text()}`),
-        });
-      }
-      return parseChatCompletion(await response.text());
+      return parseChatCompletion(responseBody);
     },
   };
 }

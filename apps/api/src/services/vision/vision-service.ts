@@ -16,3 +16,6 @@ export type VisionService = {
 
 /** A model failure whose message is fit to show to a cataloger. */
 export class VisionError extends Error {}
+
+/** A failure of the model server itself, which every other request would repeat. */
+export class VisionOutageError extends VisionError {}

@@ -98,3 +98,48 @@ test("a model error fails the lot with a reason", async () => {
     aiError: expect.stringContaining("AI server"),
   });
 });
+
+test("a hint reaches the model as a known fact", async () => {
+  const { id } = await createLotWithPhoto();
+  await admin.api.describing.describeLot({ id, hint: "walnut, not oak" });
+  await expect
+    .poll(() => JSON.stringify(model.requests))
+    .toContain("correction: walnut, not oak");
+});
+
+test("the text before an AI write is restored with its authorship", async () => {
+  const { id } = await describeAndWait(
+    await createLotWithPhoto({ title: "My title" }),
+    true,
+  );
+  expect(await admin.api.describing.restoreLotText({ id })).toMatchObject({
+    title: "My title",
+    description: "",
+    aiFields: [],
+  });
+});
+
+test("a preview uses unsaved instructions", async () => {
+  const { id } = await createLotWithPhoto();
+  await admin.api.describing.previewLotText({
+    id,
+    auctionInstructions: "Be brief",
+  });
+  expect(model.requests[0].messages[0].content).toMatch(/^Be brief/);
+});
+
+test("a preview leaves the lot unchanged", async () => {
+  const lot = await createLotWithPhoto();
+  await admin.api.describing.previewLotText({ id: lot.id });
+  expect(await admin.api.lot.get({ id: lot.id })).toEqual(lot);
+});
+
+test("auction text is generated from the first 200 lot titles", async () => {
+  const { id } = await admin.api.auction.create({ title: "Sale" });
+  for (let number = 1; number <= 201; number += 1)
+    await createTestLot(admin, { auctionId: id, title: `Item ${number}` });
+  await admin.api.describing.generateAuctionText({ id });
+  expect(model.requests[0].messages[1].content[0].text).toMatch(
+    /^Lot titles:\nItem 1\n.*Item 200$/s,
+  );
+});

@@ -1,0 +1,59 @@
+import type { Auction } from "./entities/auction";
+import { isDescriptionPending, type Lot } from "./entities/lot";
+import { findLotClaims } from "./wording";
+
+export type ReviewStatus =
+  "approved" | "checkWording" | "suggestion" | "aiDraft" | "none";
+
+// Rows are immutable, so a row's status can be cached by identity.
+const reviewStatusCache = new WeakMap<Lot, ReviewStatus>();
+
+function computeReviewStatus(lot: Lot): ReviewStatus {
+  if (lot.isApproved) return "approved";
+  if (findLotClaims(lot).length > 0) return "checkWording";
+  if (lot.aiSuggestion) return "suggestion";
+  return lot.aiFields.length > 0 ? "aiDraft" : "none";
+}
+
+export function getReviewStatus(lot: Lot): ReviewStatus {
+  const status = reviewStatusCache.get(lot) ?? computeReviewStatus(lot);
+  reviewStatusCache.set(lot, status);
+  return status;
+}
+
+/** True if Describe all queues the lot, provided that it has photos. */
+export function needsDescription(lot: Lot): boolean {
+  return lot.aiStatus === "none" || lot.aiStatus === "failed";
+}
+
+export type BatchProgress = {
+  totalCount: number;
+  pendingCount: number;
+  /** The lots that failed, or that an outage left undescribed. */
+  retryLotIds: string[];
+  /** Null until the first lot has finished. */
+  remainingMs: number | null;
+};
+
+/** Derives progress from server timestamps, so the device's clock does not matter. */
+export function getBatchProgress(
+  batch: NonNullable<Auction["aiBatch"]>,
+  auctionLots: readonly Lot[],
+): BatchProgress {
+  const lots = auctionLots.filter(lot => lot.aiBatchId === batch.id);
+  const pendingCount = lots.filter(isDescriptionPending).length;
+  const finishedCount = lots.length - pendingCount;
+  const lastUpdatedAt = lots.reduce(
+    (latest, lot) => (lot.updatedAt > latest ? lot.updatedAt : latest),
+    batch.startedAt,
+  );
+  const elapsedMs = Date.parse(lastUpdatedAt) - Date.parse(batch.startedAt);
+
+  return {
+    totalCount: lots.length,
+    pendingCount,
+    retryLotIds: lots.filter(needsDescription).map(lot => lot.id),
+    remainingMs:
+      finishedCount > 0 ? (elapsedMs / finishedCount) * pendingCount : null,
+  };
+}
