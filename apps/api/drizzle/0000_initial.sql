@@ -65,6 +65,8 @@ CREATE TABLE "auctions" (
 	"sale_date" date,
 	"status" text NOT NULL,
 	"ai_instructions" text NOT NULL,
+	"is_auto_describe_enabled" boolean NOT NULL,
+	"ai_batch" jsonb,
 	"assigned_member_ids" uuid[] NOT NULL,
 	"source" text NOT NULL,
 	"external_id" text,
@@ -87,6 +89,18 @@ CREATE TABLE "consigners" (
 	"note" text NOT NULL,
 	"commission_pct" numeric(5, 2),
 	CONSTRAINT "consigners_commission_check" CHECK ("consigners"."commission_pct" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "description_requests" (
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lot_id" uuid NOT NULL,
+	"auction_id" uuid NOT NULL,
+	"queued_version" bigint NOT NULL,
+	"overwrite" boolean NOT NULL,
+	"is_batch" boolean NOT NULL,
+	"slot_index" integer,
+	CONSTRAINT "description_requests_lot_unique" UNIQUE("lot_id")
 );
 --> statement-breakpoint
 CREATE TABLE "lots" (
@@ -122,6 +136,9 @@ CREATE TABLE "lots" (
 	"ai_error" text,
 	"ai_fields" text[] NOT NULL,
 	"ai_suggestion" jsonb,
+	"ai_previous_text" jsonb,
+	"ai_hint" text NOT NULL,
+	"ai_batch_id" uuid,
 	"is_ai_sample" boolean NOT NULL,
 	CONSTRAINT "lots_quantity_check" CHECK ("lots"."quantity" >= 1),
 	CONSTRAINT "lots_estimate_check" CHECK ("lots"."estimate_low" <= "lots"."estimate_high")
@@ -162,6 +179,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN
 ALTER TABLE "auctions" ADD CONSTRAINT "auctions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consigners" ADD CONSTRAINT "consigners_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consigners" ADD CONSTRAINT "consigners_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "description_requests" ADD CONSTRAINT "description_requests_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "description_requests" ADD CONSTRAINT "description_requests_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_consigner_id_consigners_id_fk" FOREIGN KEY ("consigner_id") REFERENCES "public"."consigners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -175,6 +194,7 @@ CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");-->
 CREATE INDEX "auctions_pull_index" ON "auctions" USING btree ("company_id","version");--> statement-breakpoint
 CREATE INDEX "consigners_pull_index" ON "consigners" USING btree ("auction_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "consigners_code_unique" ON "consigners" USING btree ("auction_id","code") WHERE "consigners"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "description_requests_order_index" ON "description_requests" USING btree ("auction_id","is_batch","queued_version");--> statement-breakpoint
 CREATE INDEX "lots_pull_index" ON "lots" USING btree ("auction_id","version");--> statement-breakpoint
 CREATE INDEX "lots_consigner_index" ON "lots" USING btree ("consigner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "lots_number_unique" ON "lots" USING btree ("auction_id","lot_number") WHERE "lots"."deleted_at" is null;--> statement-breakpoint

@@ -26,11 +26,11 @@ export function needsDescription(lot: Lot): boolean {
   return lot.aiStatus === "none" || lot.aiStatus === "failed";
 }
 
-export type BatchProgress = {
+type BatchProgress = {
   totalCount: number;
-  pendingCount: number;
+  pendingLots: Lot[];
   /** The lots that failed, or that an outage left undescribed. */
-  retryLotIds: string[];
+  retryableLots: Lot[];
   /** Null until the first lot has finished. */
   remainingMs: number | null;
 };
@@ -41,19 +41,19 @@ export function getBatchProgress(
   auctionLots: readonly Lot[],
 ): BatchProgress {
   const lots = auctionLots.filter(lot => lot.aiBatchId === batch.id);
-  const pendingCount = lots.filter(isDescriptionPending).length;
-  const finishedCount = lots.length - pendingCount;
-  const lastUpdatedAt = lots.reduce(
-    (latest, lot) => (lot.updatedAt > latest ? lot.updatedAt : latest),
-    batch.startedAt,
+  const pendingLots = lots.filter(isDescriptionPending);
+  const finishedCount = lots.length - pendingLots.length;
+  const startTime = Date.parse(batch.startedAt);
+  const lastUpdateTime = lots.reduce(
+    (latest, lot) => Math.max(latest, Date.parse(lot.updatedAt)),
+    startTime,
   );
-  const elapsedMs = Date.parse(lastUpdatedAt) - Date.parse(batch.startedAt);
+  const msPerLot = (lastUpdateTime - startTime) / finishedCount;
 
   return {
     totalCount: lots.length,
-    pendingCount,
-    retryLotIds: lots.filter(needsDescription).map(lot => lot.id),
-    remainingMs:
-      finishedCount > 0 ? (elapsedMs / finishedCount) * pendingCount : null,
+    pendingLots,
+    retryableLots: lots.filter(needsDescription),
+    remainingMs: finishedCount > 0 ? msPerLot * pendingLots.length : null,
   };
 }

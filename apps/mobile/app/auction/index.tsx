@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AuctionGate } from "@/components/auctions/auction-gate";
 import { ActionBar, Screen } from "@/components/layout/screen";
+import { useLotListState } from "@/lib/catalog/lot-list-store";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { AuctionHeader } from "./_/auction-header";
@@ -11,6 +12,7 @@ import { AuctionToolbar, CameraButton } from "./_/auction-toolbar";
 import { LotBrowser } from "./_/lot-browser";
 import { LotPane } from "./_/lot-pane";
 import { NewLotButton } from "./_/new-lot-button";
+import { SelectionBar } from "./_/selection-bar";
 import { usePaneLotId } from "./_/use-pane-lot-id";
 
 type AuctionParams = { auctionId: string; lotId?: string };
@@ -21,6 +23,7 @@ export function AuctionScreen({
   const { auctionId, lotId } = route.params;
   const isPhone = useLayout() === "phone";
   const paneLotId = usePaneLotId(auctionId, lotId);
+  const isSelecting = useLotListState(auctionId).selectedIds !== null;
 
   return (
     <AuctionGate auctionId={auctionId}>
@@ -38,7 +41,8 @@ export function AuctionScreen({
               {paneLotId ? <LotPane lotId={paneLotId} /> : null}
             </View>
           </View>
-          {isPhone && auction.status !== "merged" && (
+          {isSelecting && <SelectionBar auctionId={auctionId} />}
+          {isPhone && !isSelecting && auction.status !== "merged" && (
             <ActionBar>
               <NewLotButton auctionId={auctionId} />
               <CameraButton auctionId={auctionId} />

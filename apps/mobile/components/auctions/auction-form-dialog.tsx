@@ -17,6 +17,10 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { AUCTION_STATUS_LABELS } from "@/lib/catalog/auction-labels";
 import { getEngine } from "@/lib/session/workspace";
 
+import { AuctionAiFields } from "./auction-ai-fields";
+
+const SECTION_TITLES = { details: "Edit auction", ai: "AI for this auction" };
+
 const STATUS_OPTIONS = EDITABLE_AUCTION_STATUSES.map(value => ({
   value,
   label: AUCTION_STATUS_LABELS[value],
@@ -25,12 +29,15 @@ const STATUS_OPTIONS = EDITABLE_AUCTION_STATUSES.map(value => ({
 type AuctionFormDialogProps = {
   /** The auction to edit. Without one, the form creates an auction. */
   auction?: Auction;
+  /** The fields to edit. A new auction shows all of them. */
+  section?: keyof typeof SECTION_TITLES;
   onCreated?: (auctionId: string) => void;
   onClose: () => void;
 };
 
 export function AuctionFormDialog({
   auction,
+  section,
   onCreated,
   onClose,
 }: AuctionFormDialogProps): ReactNode {
@@ -67,64 +74,63 @@ export function AuctionFormDialog({
 
   return (
     <FormDialog
-      title={auction ? "Edit auction" : "New auction"}
+      title={section ? SECTION_TITLES[section] : "New auction"}
       submitLabel={auction ? "Save" : "Create auction"}
       isDirty={isDirty}
       isSubmitting={isSubmitting}
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="Name this sale"
-        autoFocus={!auction}
-        autoCapitalize="words"
-        onSubmitEditing={submitForm}
-      />
-      <Controller
-        control={control}
-        name="saleDate"
-        render={({ field }) => (
-          <DateField
-            label="Sale date"
-            value={field.value}
-            onChange={field.onChange}
+      {section !== "ai" && (
+        <>
+          <FormTextField
+            control={control}
+            name="title"
+            label="Title"
+            placeholder="Name this sale"
+            autoFocus={!auction}
+            autoCapitalize="words"
+            onSubmitEditing={submitForm}
           />
-        )}
-      />
-      {auction && (
-        <Field label="Status">
           <Controller
             control={control}
-            name="status"
+            name="saleDate"
             render={({ field }) => (
-              <SegmentedControl
-                label="Status"
-                options={STATUS_OPTIONS}
+              <DateField
+                label="Sale date"
                 value={field.value}
                 onChange={field.onChange}
               />
             )}
           />
-        </Field>
+          {auction && (
+            <Field label="Status">
+              <Controller
+                control={control}
+                name="status"
+                render={({ field }) => (
+                  <SegmentedControl
+                    label="Status"
+                    options={STATUS_OPTIONS}
+                    value={field.value}
+                    onChange={field.onChange}
+                  />
+                )}
+              />
+            </Field>
+          )}
+          <FormTextField
+            multiline
+            control={control}
+            name="description"
+            label="Description"
+            placeholder="What buyers should know about this sale"
+          />
+        </>
       )}
-      <FormTextField
-        multiline
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="What buyers should know about this sale"
-      />
-      <FormTextField
-        multiline
-        control={control}
-        name="aiInstructions"
-        label="AI instructions"
-        placeholder="For example: mention condition"
-        hint="The AI follows these for every lot in this auction."
-      />
+      {section !== "details" && (
+        <AuctionAiFields control={control} auctionId={auction?.id} />
+      )}
     </FormDialog>
   );
 }

@@ -4,17 +4,22 @@ import type { Lot } from "@lotwright/core/entities/lot";
 import { ActionBar } from "@/components/layout/screen";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { canApproveLot } from "@/lib/catalog/bulk-lot-actions";
 import { updateLot } from "@/lib/catalog/lot-actions";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
 
 export function ApprovalBar({
   lot,
   openNextLot,
+  shortcutHint,
+  children,
 }: {
   lot: Lot;
   openNextLot?: () => void;
+  shortcutHint: string;
+  children?: ReactNode;
 }): ReactNode {
-  const canApprove = lot.title.trim() !== "";
+  const canApprove = canApproveLot(lot);
 
   function approveLot(): void {
     if (!lot.isApproved) void updateLot(lot, { isApproved: true });
@@ -26,8 +31,9 @@ export function ApprovalBar({
   return (
     <ActionBar>
       <Text variant="caption" className="hidden flex-1 desktop:flex">
-        Alt ↑ ↓ previous and next lot · Ctrl Enter approve
+        {`Ctrl Enter approve · Alt ↑ ↓ lots · ${shortcutHint}`}
       </Text>
+      {children}
       <Button
         variant="primary"
         size="large"

@@ -4,11 +4,11 @@ import { View } from "react-native";
 import type { Lot } from "@lotwright/core/entities/lot";
 import { BackButton } from "@/components/layout/screen-header";
 import { LotTag } from "@/components/lots/lot-tag";
-import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useSyncState } from "@/lib/sync/hooks";
 
 import { LotMenu } from "./lot-menu";
+import { LotStepButtons } from "./lot-step-buttons";
 import { LotToolbar } from "./lot-toolbar";
 import type { LotStepper } from "./use-lot-stepper";
 
@@ -47,17 +47,9 @@ export function LotEditorHeader({
         <SaveState lotId={lot.id} />
       </View>
       {isPane && <LotToolbar lot={lot} />}
-      <IconButton
-        icon="chevron-up"
-        label="Previous lot"
-        disabled={!openPreviousLot}
-        onPress={openPreviousLot}
-      />
-      <IconButton
-        icon="chevron-down"
-        label="Next lot"
-        disabled={!openNextLot}
-        onPress={openNextLot}
+      <LotStepButtons
+        openPreviousLot={openPreviousLot}
+        openNextLot={openNextLot}
       />
       <LotMenu lot={lot} onDeleted={onDeleted} />
     </View>

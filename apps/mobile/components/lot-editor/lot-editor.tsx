@@ -3,14 +3,15 @@ import { View } from "react-native";
 
 import type { Lot } from "@lotwright/core/entities/lot";
 import { ScreenScrollView } from "@/components/layout/screen";
-import { useShortcuts } from "@/lib/device/use-shortcuts";
 import { useWritePermission } from "@/lib/session/hooks";
 
 import { ApprovalBar } from "./approval-bar";
+import { FullSizeButton } from "./full-size-button";
 import { LotEditorHeader } from "./lot-editor-header";
-import { MainFields, MoreDetails } from "./lot-fields";
+import { MainFields, MoreDetails, TextFields } from "./lot-fields";
 import { LotNotices } from "./lot-notices";
 import { LotToolbar } from "./lot-toolbar";
+import { PhotoPreloader } from "./photo-preloader";
 import { PhotoStrip } from "./photo-strip";
 import { useLotStepper } from "./use-lot-stepper";
 
@@ -30,14 +31,11 @@ export function LotEditor({
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
   const stepper = useLotStepper(lot);
   const { openPreviousLot, openNextLot } = stepper;
-  useShortcuts({
-    "alt+ArrowUp": openPreviousLot,
-    "alt+ArrowDown": openNextLot,
-  });
 
   // The key keeps one lot's drafts and requests from carrying over to the next.
   return (
     <View key={lot.id} role="region" aria-label="Lot editor" className="flex-1">
+      <PhotoPreloader lotId={stepper.nextLotId} size="thumbnail" />
       <LotEditorHeader
         lot={lot}
         isPane={isPane}
@@ -48,10 +46,19 @@ export function LotEditor({
         <PhotoStrip lot={lot} />
         {!isPane && <LotToolbar lot={lot} />}
         <LotNotices lot={lot} />
+        <TextFields lot={lot} />
         <MainFields lot={lot} />
         <MoreDetails lot={lot} />
       </ScreenScrollView>
-      {canEdit && <ApprovalBar lot={lot} openNextLot={openNextLot} />}
+      {canEdit && (
+        <ApprovalBar
+          lot={lot}
+          openNextLot={openNextLot}
+          shortcutHint="F full size"
+        >
+          <FullSizeButton lot={lot} />
+        </ApprovalBar>
+      )}
     </View>
   );
 }

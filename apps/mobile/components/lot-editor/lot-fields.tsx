@@ -3,7 +3,9 @@ import { Pressable, View } from "react-native";
 import { create } from "zustand";
 
 import { type Lot, MAX_TITLE_LENGTH } from "@lotwright/core/entities/lot";
+import { findLotClaims } from "@lotwright/core/wording";
 import { ConsignerSelect } from "@/components/consigners/consigner-select";
+import { ClaimList } from "@/components/describing/claim-list";
 import { LotStatusBadge } from "@/components/lots/lot-status-badge";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
@@ -12,9 +14,10 @@ import { Text } from "@/components/ui/text";
 import { updateLot } from "@/lib/catalog/lot-actions";
 import { usePermission, useWritePermission } from "@/lib/session/hooks";
 
+import { AiTextActions } from "./ai-text-actions";
 import { LotInput } from "./lot-input";
 
-export function MainFields({ lot }: { lot: Lot }): ReactNode {
+export function TextFields({ lot }: { lot: Lot }): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
 
   return (
@@ -45,6 +48,17 @@ export function MainFields({ lot }: { lot: Lot }): ReactNode {
           </View>
         }
       />
+      {!lot.isApproved && <ClaimList claims={findLotClaims(lot)} />}
+      {canEdit && <AiTextActions lot={lot} />}
+    </>
+  );
+}
+
+export function MainFields({ lot }: { lot: Lot }): ReactNode {
+  const canEdit = useWritePermission("lot.edit", lot.auctionId);
+
+  return (
+    <>
       <View className="flex-row gap-2">
         <LotInput
           lot={lot}

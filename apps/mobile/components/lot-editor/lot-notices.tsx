@@ -2,11 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { CatalogText, Lot } from "@lotwright/core/entities/lot";
-import { Badge } from "@/components/ui/badge";
+import { AiTextCard } from "@/components/describing/ai-text-card";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
 import { updateLot } from "@/lib/catalog/lot-actions";
 import { useWritePermission } from "@/lib/session/hooks";
 
@@ -20,14 +18,11 @@ function SuggestionCard({
   suggestion: CatalogText;
 }): ReactNode {
   return (
-    <Card className="items-start gap-2 p-3.5">
-      <Badge
-        tone="info"
-        icon="sparkles"
-        label={lot.isAiSample ? "Sample suggestion" : "AI suggestion"}
-      />
-      <Text variant="strong">{suggestion.title}</Text>
-      <Text>{suggestion.description}</Text>
+    <AiTextCard
+      lot={lot}
+      text={suggestion}
+      label={lot.isAiSample ? "Sample suggestion" : "AI suggestion"}
+    >
       <View className="flex-row gap-2">
         <Button
           label="Use this text"
@@ -39,7 +34,7 @@ function SuggestionCard({
           onPress={() => updateLot(lot, { aiSuggestion: null })}
         />
       </View>
-    </Card>
+    </AiTextCard>
   );
 }
 

@@ -1,4 +1,4 @@
-import { listUserWrittenFields } from "@lotwright/core/authorship";
+import { listProtectedFields } from "@lotwright/core/authorship";
 import { AI_TEXT_FIELDS, type Lot } from "@lotwright/core/entities/lot";
 import { requestChoice } from "@/components/ui/choice-dialog";
 import { useOnlineCommand } from "@/lib/api/use-online-command";
@@ -6,13 +6,13 @@ import { getEngine } from "@/lib/session/workspace";
 
 /** Resolves to whether the model may replace a person's text, or null to cancel. */
 async function requestOverwriteChoice(lot: Lot): Promise<boolean | null> {
-  const userFields = listUserWrittenFields(lot);
+  const userFields = listProtectedFields(lot);
   if (userFields.length === 0) return false;
 
   const hasFieldToFill = userFields.length < AI_TEXT_FIELDS.length;
   return requestChoice({
     title: "Replace the edited text?",
-    message: `Someone wrote this lot's ${userFields.join(" and ")}.`,
+    message: `Someone ${lot.isApproved ? "approved" : "wrote"} this lot's ${userFields.join(" and ")}.`,
     choices: [
       {
         value: false,
@@ -25,7 +25,10 @@ async function requestOverwriteChoice(lot: Lot): Promise<boolean | null> {
   });
 }
 
-export function useDescribeLot(lot: Lot): {
+export function useDescribeLot(
+  lot: Lot,
+  { hint, onQueued }: { hint?: string; onQueued?: () => void } = {},
+): {
   describeLot: () => Promise<void>;
   isRequesting: boolean;
 } {
@@ -38,6 +41,7 @@ export function useDescribeLot(lot: Lot): {
     const queuedLot = await api.describing.describeLot({
       id: lot.id,
       overwrite,
+      hint,
     });
     engine.replica.applyUpdate({
       records: [{ entity: "lot", row: queuedLot }],
@@ -46,7 +50,7 @@ export function useDescribeLot(lot: Lot): {
 
   async function describeLot(): Promise<void> {
     const overwrite = await requestOverwriteChoice(lot);
-    if (overwrite !== null) command.mutate(overwrite);
+    if (overwrite !== null) command.mutate(overwrite, { onSuccess: onQueued });
   }
 
   return { describeLot, isRequesting: command.isPending };

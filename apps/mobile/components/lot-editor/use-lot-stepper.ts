@@ -1,28 +1,36 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useShallow } from "zustand/react/shallow";
 
-import type { Lot } from "@lotwright/core/entities/lot";
+import { compareLots, type Lot } from "@lotwright/core/entities/lot";
+import { filterLots } from "@/lib/catalog/lot-filters";
+import { useLotListState } from "@/lib/catalog/lot-list-store";
 import { useReplica } from "@/lib/sync/hooks";
 
-/** Each function is undefined at its end of the sale. */
+/** Each function is undefined at its end of the list. */
 export type LotStepper = {
+  nextLotId?: string;
   openPreviousLot?: () => void;
   openNextLot?: () => void;
 };
 
-/** Steps through the sale by setting the current route's `lotId`. */
+/** Steps through the filtered lot list by setting the current route's `lotId`. */
 export function useLotStepper(lot: Lot): LotStepper {
   const navigation = useNavigation();
   const openLot = (lotId: string): void =>
     navigation.dispatch(CommonActions.setParams({ lotId }));
+  const { filterName, query } = useLotListState(lot.auctionId);
   const [previousLotId, nextLotId] = useReplica(
     useShallow(replica => {
-      const lots = replica.listRows("lot", "auctionId", lot.auctionId);
-      const index = lots.findIndex(({ id }) => id === lot.id);
-      return [lots[index - 1]?.id, lots[index + 1]?.id];
+      // `lot` itself may have left the filter, so neighbors are found by order.
+      const lots = filterLots(replica, lot.auctionId, filterName, query);
+      return [
+        lots.filter(other => compareLots(other, lot) < 0).at(-1)?.id,
+        lots.find(other => compareLots(other, lot) > 0)?.id,
+      ];
     }),
   );
   return {
+    nextLotId,
     openPreviousLot: previousLotId ? () => openLot(previousLotId) : undefined,
     openNextLot: nextLotId ? () => openLot(nextLotId) : undefined,
   };

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { getReviewStatus } from "@lotwright/core/describing";
 import type { Lot } from "@lotwright/core/entities/lot";
 import { Badge } from "@/components/ui/badge";
 
@@ -11,7 +12,13 @@ export function LotStatusBadge({ lot }: { lot: Lot }): ReactNode {
     return <Badge tone="success" icon="check" label="Approved" />;
   if (lot.aiStatus === "failed")
     return <Badge tone="danger" icon="circle-alert" label="AI failed" />;
-  if (lot.aiFields.length > 0)
+
+  const reviewStatus = getReviewStatus(lot);
+  if (reviewStatus === "checkWording")
+    return <Badge tone="warning" icon="triangle-alert" label="Check wording" />;
+  if (reviewStatus === "suggestion")
+    return <Badge tone="info" icon="sparkles" label="Suggestion" />;
+  if (reviewStatus === "aiDraft")
     return <Badge tone="info" icon="sparkles" label="AI draft" />;
   return null;
 }

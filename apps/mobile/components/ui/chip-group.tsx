@@ -20,7 +20,11 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  isWrapping,
+}: ChoiceProps<Value> & {
+  /** Wraps onto more lines, since a mouse cannot scroll sideways. */
+  isWrapping?: boolean;
+}): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -29,7 +33,10 @@ export function ChipGroup<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-1.5"
+      contentContainerClassName={mergeClasses(
+        "gap-x-1.5",
+        isWrapping && "w-full flex-wrap",
+      )}
     >
       {options.map(option => {
         const isSelected = option.value === value;

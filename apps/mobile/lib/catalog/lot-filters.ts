@@ -1,3 +1,4 @@
+import { getReviewStatus, type ReviewStatus } from "@lotwright/core/describing";
 import type { Lot } from "@lotwright/core/entities/lot";
 import { createSearchMatcher, normalizeSearchText } from "@lotwright/core/text";
 import type { Replica } from "@/lib/sync/replica";
@@ -7,16 +8,34 @@ type LotFilter = {
   matches: (lot: Lot, replica: Replica) => boolean;
 };
 
+export function hasPhotos(lot: Lot, replica: Replica): boolean {
+  return replica.listRows("photo", "lotId", lot.id).length > 0;
+}
+
+function createStatusFilter(
+  label: string,
+  statuses: ReviewStatus[],
+): LotFilter {
+  return { label, matches: lot => statuses.includes(getReviewStatus(lot)) };
+}
+
 export const LOT_FILTERS = {
   all: { label: "All", matches: () => true },
-  toReview: {
-    label: "To review",
-    matches: lot => lot.aiFields.length > 0 && !lot.isApproved,
+  toReview: createStatusFilter("To review", [
+    "checkWording",
+    "suggestion",
+    "aiDraft",
+  ]),
+  checkWording: createStatusFilter("Check wording", ["checkWording"]),
+  aiDraft: createStatusFilter("AI draft", ["aiDraft"]),
+  approved: createStatusFilter("Approved", ["approved"]),
+  failed: {
+    label: "AI failed",
+    matches: lot => lot.aiStatus === "failed" && !lot.isApproved,
   },
   noPhotos: {
     label: "No photos",
-    matches: (lot, replica) =>
-      replica.listRows("photo", "lotId", lot.id).length === 0,
+    matches: (lot, replica) => !hasPhotos(lot, replica),
   },
   noText: {
     label: "No text",

@@ -47,14 +47,12 @@ async function setUpAuction(lotCount) {
   onTestFinished(() => testEnvironment.dispose().then(model.close));
   const environment = { ...testEnvironment.environment, ...model.environment };
   const server = await spawnServer(environment);
-  const { token } = await server
-    .connectUser()
-    .api.auth.signup({
-      name: "Ada",
-      companyName: "Test Auctions",
-      email: generateEmail(),
-      password: TEST_PASSWORD,
-    });
+  const { token } = await server.connectUser().api.auth.signup({
+    name: "Ada",
+    companyName: "Test Auctions",
+    email: generateEmail(),
+    password: TEST_PASSWORD,
+  });
   const admin = server.connectUser(token);
   const { id } = await createPhotographedAuction(admin, lotCount);
   return { model, environment, server, token, admin, id };

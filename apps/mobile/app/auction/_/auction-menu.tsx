@@ -10,11 +10,14 @@ import { usePermission, useWritePermission } from "@/lib/session/hooks";
 import { getEngine } from "@/lib/session/workspace";
 import { showUndoToast } from "@/lib/toast";
 
+import { AuctionTextDialog } from "./auction-text-dialog";
+
 export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
   const navigation = useNavigation();
   const canEdit = useWritePermission("auction.edit", auction.id);
   const canManage = usePermission("auction.manage");
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  const [openDialog, setOpenDialog] = useState<"details" | "ai" | "text">();
+  const closeDialog = (): void => setOpenDialog(undefined);
 
   async function deleteAuction(): Promise<void> {
     const { replica, mutations } = getEngine();
@@ -41,7 +44,17 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
           canEdit && {
             icon: "pencil",
             label: "Edit auction",
-            onPress: () => setIsFormOpen(true),
+            onPress: () => setOpenDialog("details"),
+          },
+          canEdit && {
+            icon: "sparkles",
+            label: "AI instructions",
+            onPress: () => setOpenDialog("ai"),
+          },
+          canEdit && {
+            icon: "file-text",
+            label: "Generate auction text",
+            onPress: () => setOpenDialog("text"),
           },
           canManage && {
             icon: "trash-2",
@@ -51,10 +64,14 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
           },
         ]}
       />
-      {isFormOpen && (
+      {openDialog === "text" && (
+        <AuctionTextDialog auctionId={auction.id} onClose={closeDialog} />
+      )}
+      {(openDialog === "details" || openDialog === "ai") && (
         <AuctionFormDialog
           auction={auction}
-          onClose={() => setIsFormOpen(false)}
+          section={openDialog}
+          onClose={closeDialog}
         />
       )}
     </>

@@ -1,14 +1,20 @@
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { filterLots, type LotFilterName } from "@/lib/catalog/lot-filters";
+import { filterLots } from "@/lib/catalog/lot-filters";
+import {
+  resetLotListState,
+  useLotListState,
+} from "@/lib/catalog/lot-list-store";
 import { useReplica } from "@/lib/sync/hooks";
 
+import { BatchProgress } from "./batch-progress";
 import { LotFilterBar } from "./lot-filter-bar";
 import { LotList } from "./lot-list";
+import { SelectionHeader } from "./selection-header";
 
 type LotBrowserProps = { auctionId: string; activeLotId?: string };
 
@@ -16,8 +22,8 @@ export function LotBrowser({
   auctionId,
   activeLotId,
 }: LotBrowserProps): ReactNode {
-  const [query, setQuery] = useState("");
-  const [filterName, setFilterName] = useState<LotFilterName>("all");
+  const { query, filterName, selectedIds } = useLotListState(auctionId);
+  useEffect(() => () => resetLotListState(auctionId), [auctionId]);
   const deferredQuery = useDeferredValue(query);
   const hasLots = useReplica(
     replica => replica.listRows("lot", "auctionId", auctionId).length > 0,
@@ -42,15 +48,18 @@ export function LotBrowser({
   }
   return (
     <View className="flex-1 gap-1.5">
-      <LotFilterBar
-        auctionId={auctionId}
-        query={query}
-        filterName={filterName}
-        onQueryChange={setQuery}
-        onFilterChange={setFilterName}
-      />
+      <LotFilterBar auctionId={auctionId} />
+      <BatchProgress auctionId={auctionId} />
       <Card className="flex-1 rounded-b-none border-b-0 tablet:rounded-b-2xl tablet:border-b">
+        {selectedIds && (
+          <SelectionHeader
+            auctionId={auctionId}
+            lotIds={lotIds}
+            selectedIds={selectedIds}
+          />
+        )}
         <LotList
+          selectedIds={selectedIds}
           auctionId={auctionId}
           lotIds={lotIds}
           activeLotId={activeLotId}

@@ -9,29 +9,21 @@ import {
   filterLots,
   LOT_FILTER_NAMES,
   LOT_FILTERS,
-  type LotFilterName,
 } from "@/lib/catalog/lot-filters";
+import {
+  updateLotListState,
+  useLotListState,
+} from "@/lib/catalog/lot-list-store";
+import { useWritePermission } from "@/lib/session/hooks";
 import { useReplica } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
-type LotFilterBarProps = {
-  auctionId: string;
-  query: string;
-  filterName: LotFilterName;
-  onQueryChange: (query: string) => void;
-  onFilterChange: (filterName: LotFilterName) => void;
-};
-
-export function LotFilterBar({
-  auctionId,
-  query,
-  filterName,
-  onQueryChange,
-  onFilterChange,
-}: LotFilterBarProps): ReactNode {
+export function LotFilterBar({ auctionId }: { auctionId: string }): ReactNode {
+  const { query, filterName, selectedIds } = useLotListState(auctionId);
+  const canEdit = useWritePermission("lot.edit", auctionId);
   const [isSearchRequested, setIsSearchRequested] = useState(false);
-  const showsSearch =
-    useLayout() !== "phone" || isSearchRequested || query !== "";
+  const layout = useLayout();
+  const showsSearch = layout !== "phone" || isSearchRequested || query !== "";
   const counts = useReplica(
     useShallow(replica =>
       LOT_FILTER_NAMES.map(name => filterLots(replica, auctionId, name).length),
@@ -51,7 +43,7 @@ export function LotFilterBar({
         <SearchField
           label="Search lots"
           value={query}
-          onChange={onQueryChange}
+          onChange={value => updateLotListState(auctionId, { query: value })}
           autoFocus={isSearchRequested}
         />
       )}
@@ -61,7 +53,10 @@ export function LotFilterBar({
             label="Show"
             options={options}
             value={filterName}
-            onChange={onFilterChange}
+            onChange={value =>
+              updateLotListState(auctionId, { filterName: value })
+            }
+            isWrapping={layout === "desktop"}
           />
         </View>
         {!showsSearch && (
@@ -70,6 +65,17 @@ export function LotFilterBar({
             icon="search"
             label="Search lots"
             onPress={() => setIsSearchRequested(true)}
+          />
+        )}
+        {canEdit && (
+          <IconButton
+            variant="ghost"
+            icon="list-checks"
+            label="Select lots"
+            disabled={selectedIds !== null}
+            onPress={() =>
+              updateLotListState(auctionId, { selectedIds: new Set() })
+            }
           />
         )}
       </View>

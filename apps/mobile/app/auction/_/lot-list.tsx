@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import {
   type ReactNode,
+  useCallback,
   useEffect,
   useEffectEvent,
   useRef,
@@ -9,6 +10,11 @@ import {
 
 import { useOpenLot } from "@/components/lots/use-open-lot";
 import { EmptyState } from "@/components/ui/empty-state";
+import {
+  toggleLotSelection,
+  updateLotListState,
+} from "@/lib/catalog/lot-list-store";
+import { useWritePermission } from "@/lib/session/hooks";
 
 import { LotRow } from "./lot-row";
 
@@ -16,16 +22,29 @@ type LotListProps = {
   auctionId: string;
   lotIds: string[];
   activeLotId?: string;
+  selectedIds: ReadonlySet<string> | null;
 };
 
 export function LotList({
   auctionId,
   lotIds,
   activeLotId,
+  selectedIds,
 }: LotListProps): ReactNode {
   const listRef = useRef<FlashListRef<string>>(null);
   const [isMeasured, setIsMeasured] = useState(false);
   const openLot = useOpenLot(auctionId);
+  const canSelect = useWritePermission("lot.edit", auctionId);
+  const selectLot = useCallback(
+    (lotId: string, isRange: boolean) =>
+      toggleLotSelection(auctionId, lotIds, lotId, isRange),
+    [auctionId, lotIds],
+  );
+
+  useEffect(() => {
+    if (activeLotId && !selectedIds)
+      updateLotListState(auctionId, { anchorId: activeLotId });
+  }, [auctionId, activeLotId, selectedIds]);
 
   const scrollLotIntoView = useEffectEvent((lotId: string) => {
     const index = lotIds.indexOf(lotId);
@@ -43,7 +62,7 @@ export function LotList({
     <FlashList
       ref={listRef}
       data={lotIds}
-      extraData={activeLotId}
+      extraData={[activeLotId, selectedIds]}
       keyExtractor={lotId => lotId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -52,7 +71,9 @@ export function LotList({
         <LotRow
           lotId={lotId}
           isActive={lotId === activeLotId}
-          onPress={openLot}
+          isSelected={selectedIds?.has(lotId)}
+          onOpen={openLot}
+          onSelect={canSelect ? selectLot : undefined}
         />
       )}
       ListEmptyComponent={

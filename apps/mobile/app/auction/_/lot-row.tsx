@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { type GestureResponderEvent, Pressable, View } from "react-native";
 
 import { formatEstimate } from "@lotwright/core/money";
 import { formatCount } from "@lotwright/core/text";
@@ -7,6 +7,7 @@ import { LotStatusBadge } from "@/components/lots/lot-status-badge";
 import { LotTag } from "@/components/lots/lot-tag";
 import { PhotoImage } from "@/components/photos/photo-image";
 import { Badge } from "@/components/ui/badge";
+import { CheckboxIndicator } from "@/components/ui/checkbox";
 import { Text } from "@/components/ui/text";
 import { mergeClasses } from "@/lib/class-names";
 import { useCurrency } from "@/lib/session/hooks";
@@ -15,13 +16,18 @@ import { useRow, useRows } from "@/lib/sync/hooks";
 type LotRowProps = {
   lotId: string;
   isActive: boolean;
-  onPress: (lotId: string) => void;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onOpen: (lotId: string) => void;
+  onSelect?: (lotId: string, isRange: boolean) => void;
 };
 
 export const LotRow = memo(function LotRow({
   lotId,
   isActive,
-  onPress,
+  isSelected,
+  onOpen,
+  onSelect,
 }: LotRowProps): ReactNode {
   const lot = useRow("lot", lotId);
   const photos = useRows("photo", "lotId", lotId);
@@ -30,17 +36,29 @@ export const LotRow = memo(function LotRow({
 
   const title = lot.title || "Untitled lot";
   const photoCount = formatCount(photos.length, "photo");
+  const isSelecting = isSelected !== undefined;
+
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    const isShiftPressed =
+      "shiftKey" in nativeEvent && nativeEvent.shiftKey === true;
+    if (onSelect && (isSelecting || isShiftPressed))
+      onSelect(lotId, isShiftPressed);
+    else onOpen(lotId);
+  }
 
   return (
     <Pressable
-      role="button"
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelected}
       aria-label={`Lot ${lot.lotNumber}, ${title}, ${photoCount}`}
-      onPress={() => onPress(lotId)}
+      onPress={handlePress}
+      onLongPress={onSelect && (() => onSelect(lotId, false))}
       className={mergeClasses(
-        "flex-row items-center gap-3 border-line border-b px-3 py-2.5 hover:bg-tint/50 active:bg-tint web:-outline-offset-2",
-        isActive && "bg-tint hover:bg-tint",
+        "flex-row items-center gap-3 border-line border-b px-3 py-2.5 hover:bg-tint/50 active:bg-tint web:select-none web:-outline-offset-2",
+        (isSelected ?? isActive) && "bg-tint hover:bg-tint",
       )}
     >
+      {isSelecting && <CheckboxIndicator value={isSelected} />}
       <PhotoImage photo={photos[0]} className="size-14" />
       <View className="flex-1 gap-1.5">
         <Text

@@ -1,0 +1,38 @@
+import { getReviewStatus } from "@lotwright/core/describing";
+import type { Lot } from "@lotwright/core/entities/lot";
+import { formatCount } from "@lotwright/core/text";
+import { requestChoice } from "@/components/ui/choice-dialog";
+import { canApproveLot, setLotsField } from "@/lib/catalog/bulk-lot-actions";
+
+function isFlagged(lot: Lot): boolean {
+  return getReviewStatus(lot) === "checkWording";
+}
+
+/** Approves the `lots` that have a title, asking first about flagged wording. */
+export async function approveLots(lots: Lot[]): Promise<void> {
+  const flaggedCount = lots.filter(isFlagged).length;
+  const includesFlagged =
+    flaggedCount > 0 &&
+    (await requestChoice({
+      title: "Approve unchecked wording?",
+      message: `In ${formatCount(flaggedCount, "lot")}, the AI made a claim that no one stated.`,
+      choices: [
+        { value: false, label: "Approve only the others" },
+        { value: true, label: "Approve all" },
+      ],
+    }));
+  if (includesFlagged === null) return;
+
+  const approvedLots = lots.filter(
+    lot => canApproveLot(lot) && (includesFlagged || !isFlagged(lot)),
+  );
+  const untitledCount = lots.filter(lot => !canApproveLot(lot)).length;
+  const skippedSuffix =
+    untitledCount > 0 ? `, ${untitledCount} without a title skipped` : "";
+  setLotsField(
+    approvedLots,
+    "isApproved",
+    true,
+    `${formatCount(approvedLots.length, "lot")} approved${skippedSuffix}`,
+  );
+}
