@@ -13,6 +13,7 @@ import { ExportScreen } from "./export";
 import { LotScreen } from "./lot";
 import { PhotoEditorScreen } from "./photo-editor";
 import { PhotosScreen } from "./photos";
+import { ReviewScreen } from "./review";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { SignUpScreen } from "./sign-up";
@@ -50,6 +51,11 @@ export const RootStack = createNativeStackNavigator({
         Camera: { screen: CameraScreen, linking: "auction/:auctionId/camera" },
         Export: { screen: ExportScreen, linking: "auction/:auctionId/export" },
         Lot: { screen: LotScreen, linking: "auction/:auctionId/lot/:lotId" },
+        Review: {
+          screen: ReviewScreen,
+          linking: "auction/:auctionId/review/:lotId",
+          options: { gestureEnabled: false },
+        },
         Photos: { screen: PhotosScreen, linking: "auction/:auctionId/photos" },
         PhotoEditor: {
           screen: PhotoEditorScreen,

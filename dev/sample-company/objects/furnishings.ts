@@ -109,8 +109,9 @@ export const FURNISHINGS = {
   },
   lamp: {
     title: "Banker's Style Desk Lamp with Green Shade",
+    // "Antique" is deliberate: it makes one sample lot show Check wording.
     description:
-      "Desk lamp with a green glass shade in a brass-tone yoke, a turned column, a stepped round base and a pull chain. Condition: shade shows no chips; wiring untested.",
+      "Antique desk lamp with a green glass shade in a brass-tone yoke, a turned column, a stepped round base and a pull chain. Condition: shade shows no chips; wiring untested.",
     estimateLow: 80,
     shadowRadius: 160,
     detailHeight: 280,

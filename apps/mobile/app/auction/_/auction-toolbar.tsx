@@ -5,6 +5,8 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { useLayout } from "@/lib/theme/use-layout";
 
+import { AuctionTextButton } from "./auction-text-button";
+import { DescribeAllButton } from "./describe-all-button";
 import { NewLotButton } from "./new-lot-button";
 import { ToolbarButton } from "./toolbar-button";
 import { VoiceBatchButton } from "./voice-batch-button";
@@ -42,10 +44,13 @@ export function AuctionToolbar({
   const isPhone = useLayout() === "phone";
   return (
     <View className="flex-row gap-2 tablet:flex-wrap">
+      {!isPhone && <DescribeAllButton auctionId={auctionId} />}
       {!isPhone && <CameraButton auctionId={auctionId} />}
-      {!isPhone && <NewLotButton auctionId={auctionId} />}
       <PhotosButton auctionId={auctionId} />
       <VoiceBatchButton auctionId={auctionId} />
+      {isPhone && <DescribeAllButton auctionId={auctionId} />}
+      {!isPhone && <AuctionTextButton auctionId={auctionId} />}
+      {!isPhone && <NewLotButton auctionId={auctionId} />}
     </View>
   );
 }

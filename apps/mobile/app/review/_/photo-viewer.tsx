@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
@@ -7,6 +7,7 @@ import { PhotoImage } from "@/components/photos/photo-image";
 import { Badge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/button";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
+import { useWheelZoom } from "@/lib/device/use-wheel-zoom";
 import { useRows } from "@/lib/sync/hooks";
 
 import { useZoom } from "./use-zoom";
@@ -20,6 +21,8 @@ export function PhotoViewer({ lotId }: { lotId: string }): ReactNode {
   const index = Math.min(requestedIndex, photos.length - 1);
   const canStep = photos.length > 1;
   const zoom = useZoom();
+  const viewRef = useRef<View>(null);
+  useWheelZoom(viewRef, zoom.zoomBy);
 
   function stepPhoto(offset: number): void {
     if (!canStep) return;
@@ -39,6 +42,7 @@ export function PhotoViewer({ lotId }: { lotId: string }): ReactNode {
 
   return (
     <View
+      ref={viewRef}
       className="flex-1 overflow-hidden bg-black"
       onLayout={zoom.measureViewport}
     >
