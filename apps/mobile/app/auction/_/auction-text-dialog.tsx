@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useEffect } from "react";
 import { useForm } from "react-hook-form";
+import { View } from "react-native";
 
 import { auctionFieldsSchema } from "@lotwright/core/entities/auction";
 import type { CatalogText } from "@lotwright/core/entities/lot";
@@ -10,7 +11,6 @@ import { Dialog } from "@/components/ui/dialog";
 import { FormDialog } from "@/components/ui/form-dialog";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { Notice } from "@/components/ui/notice";
-import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { getErrorMessage } from "@/lib/api/errors";
 import { useOnlineCommand } from "@/lib/api/use-online-command";
@@ -114,8 +114,8 @@ export function AuctionTextDialog({
           <Text role="status" variant="caption">
             Writing from your lot titles…
           </Text>
-          <Skeleton className="h-11" />
-          <Skeleton className="h-28" />
+          <View className="h-11 rounded-xl bg-neutral" />
+          <View className="h-28 rounded-xl bg-neutral" />
         </>
       )}
     </Dialog>
