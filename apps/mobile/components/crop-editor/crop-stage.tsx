@@ -156,7 +156,7 @@ export function CropStage({
             className="flex-1 overflow-hidden"
           >
             <Animated.View style={[StyleSheet.absoluteFill, transitionStyle]}>
-              <View className="absolute inset-0 items-center justify-center">
+              <View className="absolute inset-0 items-center justify-center web:will-change-transform">
                 <Animated.View style={[baseSize, imageStyle]}>
                   {/* The cached thumbnail shows until the screen-sized copy has loaded. */}
                   {(["thumbnail", "screen"] as const).map(size => (
