@@ -50,9 +50,15 @@ function convertSpanToPixels(
   pixelCount: number,
 ): [start: number, length: number] {
   "worklet";
-  const start = Math.min(Math.round(offset * pixelCount), pixelCount - 1);
-  const end = Math.min(Math.round((offset + extent) * pixelCount), pixelCount);
-  return [start, Math.max(end - start, 1)];
+  // The length is rounded on its own, so that a square stays square at any offset.
+  const length = Math.min(
+    Math.max(Math.round(extent * pixelCount), 1),
+    pixelCount,
+  );
+  return [
+    Math.min(Math.round(offset * pixelCount), pixelCount - length),
+    length,
+  ];
 }
 
 /** Returns the non-empty pixel region that `edit` keeps of the rotated image. */

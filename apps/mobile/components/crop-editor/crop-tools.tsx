@@ -40,7 +40,7 @@ function ShapePicker({ commands }: { commands: CropCommands }): ReactNode {
           >
             <View
               className={mergeClasses(
-                "items-center rounded-full p-2",
+                "items-center rounded-full p-2 tablet:px-3.5",
                 isSelected ? "bg-white" : "bg-tint",
               )}
             >
@@ -105,53 +105,55 @@ export function CropTools({
   ];
 
   return (
-    <View className="w-full max-w-xl gap-1.5 self-center desktop:gap-3">
-      <View className="flex-row flex-wrap gap-1.5 desktop:gap-y-3">
-        <IconButton
-          icon="undo-2"
-          label="Undo edit"
-          disabled={past.length === 0}
-          onPress={commands.undoEdit}
-          className="desktop:grow"
-        />
-        <IconButton
-          icon="redo-2"
-          label="Redo edit"
-          disabled={future.length === 0}
-          onPress={commands.redoEdit}
-          className="desktop:grow"
-        />
-        <IconButton
-          icon="eye"
-          label="Hold to compare"
-          disabled={isUnedited}
-          onPressIn={() => onCompare(true)}
-          onPressOut={() => onCompare(false)}
-          className="desktop:grow web:select-none"
-        />
-        <Menu
-          label="Adjust frame"
-          actions={listFrameActions(commands)}
-          renderTrigger={triggerProps => (
-            <IconButton
-              icon="move"
-              label="Adjust frame"
-              className="desktop:grow"
-              {...triggerProps}
-            />
-          )}
-        />
-        <Button
-          label={
-            layout === "phone" ? "Apply to all" : "Apply to all in this lot"
-          }
-          aria-label="Apply to all in this lot"
-          disabled={!hasOtherImages}
-          onPress={commands.applyToAll}
-          className="ml-auto desktop:w-full"
-        />
+    <View className="gap-1.5 tablet:gap-3">
+      <View className="gap-1.5 tablet:flex-row tablet:justify-between tablet:gap-3 desktop:flex-col">
+        <View className="flex-row flex-wrap gap-1.5 desktop:gap-y-3">
+          <IconButton
+            icon="undo-2"
+            label="Undo edit"
+            disabled={past.length === 0}
+            onPress={commands.undoEdit}
+            className="desktop:grow"
+          />
+          <IconButton
+            icon="redo-2"
+            label="Redo edit"
+            disabled={future.length === 0}
+            onPress={commands.redoEdit}
+            className="desktop:grow"
+          />
+          <IconButton
+            icon="eye"
+            label="Hold to compare"
+            disabled={isUnedited}
+            onPressIn={() => onCompare(true)}
+            onPressOut={() => onCompare(false)}
+            className="desktop:grow web:select-none"
+          />
+          <Menu
+            label="Adjust frame"
+            actions={listFrameActions(commands)}
+            renderTrigger={triggerProps => (
+              <IconButton
+                icon="move"
+                label="Adjust frame"
+                className="desktop:grow"
+                {...triggerProps}
+              />
+            )}
+          />
+          <Button
+            label={
+              layout === "desktop" ? "Apply to all in this lot" : "Apply to all"
+            }
+            aria-label="Apply to all in this lot"
+            disabled={!hasOtherImages}
+            onPress={commands.applyToAll}
+            className="ml-auto desktop:w-full"
+          />
+        </View>
+        <ShapePicker commands={commands} />
       </View>
-      <ShapePicker commands={commands} />
       <View className="gap-1.5">
         {chunkItems(tiles, layout === "desktop" ? 3 : tiles.length).map(row => (
           <View key={row[0]?.label} className="flex-row gap-1.5">

@@ -58,7 +58,7 @@ export function ToastHost(): ReactNode {
     <View
       aria-live="polite"
       pointerEvents="box-none"
-      className="absolute inset-x-4 items-center gap-2"
+      className="absolute inset-x-4 items-center gap-2 web:fixed"
       style={isAtTop ? { ...TOP_STYLE, top: insets.top } : { bottom }}
     >
       {toasts.map(toast => (

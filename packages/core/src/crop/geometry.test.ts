@@ -195,3 +195,12 @@ test.each([
     findCropHandle({ left: 0, top: 0, width: 200, height: 100 }, point, 22),
   ).toEqual(expected);
 });
+
+test("moving a crop keeps its size in pixels", () => {
+  assertProperty(edits, deltas, (edit, delta) => {
+    const { width, height } = getCropRectangle(SIZE, edit);
+    expect(
+      getCropRectangle(SIZE, { ...edit, crop: moveCrop(edit.crop, delta) }),
+    ).toMatchObject({ width, height });
+  });
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 
 import type { Photo } from "@lotwright/core/entities/photo";
 import { Screen } from "@/components/layout/screen";
@@ -14,6 +14,20 @@ import { useWritePermission } from "@/lib/session/hooks";
 import { AutoCropBar } from "./auto-crop-bar";
 import { PhotoGrid } from "./photo-grid";
 import { SelectionBar } from "./selection-bar";
+
+/** Selects all of `photos`, or deselects them if all are selected. */
+function toggleSelection(
+  selectedIds: ReadonlySet<string>,
+  photos: readonly Photo[],
+): Set<string> {
+  const nextIds = new Set(selectedIds);
+  const areAllSelected = photos.every(photo => selectedIds.has(photo.id));
+  for (const { id } of photos) {
+    if (areAllSelected) nextIds.delete(id);
+    else nextIds.add(id);
+  }
+  return nextIds;
+}
 
 export function PhotoBrowser({ auctionId }: { auctionId: string }): ReactNode {
   const navigation = useNavigation();
@@ -31,20 +45,19 @@ export function PhotoBrowser({ auctionId }: { auctionId: string }): ReactNode {
   const selectAll = (): void =>
     setSelectedIds(new Set(allPhotos.map(photo => photo.id)));
 
-  function togglePhotos(photos: readonly Photo[]): void {
-    const nextIds = new Set(selectedIds);
-    const areAllSelected = photos.every(photo => selectedIds.has(photo.id));
-    for (const { id } of photos) {
-      if (areAllSelected) nextIds.delete(id);
-      else nextIds.add(id);
-    }
-    setSelectedIds(nextIds);
-  }
-
-  function handlePhotoPress(photo: Photo): void {
-    if (hasSelection) togglePhotos([photo]);
-    else navigation.navigate("PhotoEditor", { auctionId, photoId: photo.id });
-  }
+  // Stable callbacks keep one photo's change from rendering every lot again.
+  const togglePhotos = useCallback(
+    (photos: readonly Photo[]) =>
+      setSelectedIds(ids => toggleSelection(ids, photos)),
+    [],
+  );
+  const handlePhotoPress = useCallback(
+    (photo: Photo) => {
+      if (hasSelection) togglePhotos([photo]);
+      else navigation.navigate("PhotoEditor", { auctionId, photoId: photo.id });
+    },
+    [auctionId, hasSelection, navigation, togglePhotos],
+  );
 
   useShortcuts({
     "mod+a": canEdit ? selectAll : undefined,

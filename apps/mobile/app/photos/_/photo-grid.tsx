@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import type { Lot } from "@lotwright/core/entities/lot";
 import type { Photo } from "@lotwright/core/entities/photo";
 import { LotTag } from "@/components/lots/lot-tag";
 import { PhotoImage } from "@/components/photos/photo-image";
@@ -9,6 +10,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { PhotoGroup } from "@/lib/catalog/use-photo-groups";
 import { mergeClasses } from "@/lib/class-names";
+import { useRows } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
 const LOT_COLUMN_COUNTS = { phone: 1, tablet: 2, desktop: 3 };
@@ -58,14 +60,14 @@ function SelectToggle({
   );
 }
 
-function LotPhotos({
+const LotPhotos = memo(function LotPhotos({
   lot,
-  photos,
   canEdit,
   selectedIds,
   onToggle,
   onPress,
-}: PhotoGroup & SelectionProps): ReactNode {
+}: SelectionProps & { lot: Lot }): ReactNode {
+  const photos = useRows("photo", "lotId", lot.id);
   return (
     <View className="px-3 pb-3">
       <View className="min-h-11 flex-row items-center gap-2 px-1">
@@ -119,7 +121,7 @@ function LotPhotos({
       </View>
     </View>
   );
-}
+});
 
 export function PhotoGrid({
   groups,
@@ -135,7 +137,7 @@ export function PhotoGrid({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: 40 }}
         renderItem={({ item: group }) => (
-          <LotPhotos {...group} {...selectionProps} />
+          <LotPhotos lot={group.lot} {...selectionProps} />
         )}
       />
     </View>
