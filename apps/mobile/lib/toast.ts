@@ -20,7 +20,7 @@ export const useToastStore = create<{ toasts: Toast[]; isAtTop: boolean }>(
   }),
 );
 
-/** Shows toasts at the top while the caller, whose controls they would cover, is mounted. */
+/** Shows only the newest toast, at the top, while the caller is mounted. */
 export function useToastsAtTop(): void {
   useEffect(() => {
     useToastStore.setState({ isAtTop: true });

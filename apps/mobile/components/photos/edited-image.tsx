@@ -38,12 +38,17 @@ export function EditedImage({
   // A change of connectivity changes the key, which retries a failed request.
   const requestKey = [getRenditionKey(image, size), useIsOnline()].join();
   const [failedRequestKey, setFailedRequestKey] = useState<string>();
-  const isFromServer =
+  const isOnServer =
     storageKey !== null &&
-    !isDraft &&
-    !hasUnsentEdit &&
-    failedRequestKey !== requestKey;
-  const rendition = useDeviceRendition(image, size, !isFromServer);
+    failedRequestKey !== requestKey &&
+    !(isDraft && isEdited);
+  const rendition = useDeviceRendition(
+    image,
+    size,
+    !isOnServer || hasUnsentEdit,
+  );
+  // Until the device's rendition is ready, the previous image stays on screen.
+  const isFromServer = isOnServer && !(hasUnsentEdit && rendition?.uri);
 
   return (
     <View

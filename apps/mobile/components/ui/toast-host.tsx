@@ -11,8 +11,8 @@ import { Text } from "./text";
 
 /** Clears the floating tabs, a screen's action bar and the shutter. */
 const BOTTOM_OFFSET = 124;
-/** Over a header's title, between the buttons at its ends. */
-const TOP_STYLE = { marginTop: 12, marginLeft: 52, marginRight: 76 };
+/** Clears a screen's header. */
+const TOP_OFFSET = 64;
 
 function ToastItem({ id, message, isError, action }: Toast): ReactNode {
   return (
@@ -59,9 +59,9 @@ export function ToastHost(): ReactNode {
       aria-live="polite"
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center gap-2 web:fixed"
-      style={isAtTop ? { ...TOP_STYLE, top: insets.top } : { bottom }}
+      style={isAtTop ? { top: insets.top + TOP_OFFSET } : { bottom }}
     >
-      {toasts.map(toast => (
+      {(isAtTop ? toasts.slice(-1) : toasts).map(toast => (
         <ToastItem key={toast.id} {...toast} />
       ))}
     </View>

@@ -8,7 +8,7 @@ import {
 import type { EditableImage } from "./editable-image";
 
 /** A null `uri` means that the device has no copy to render from. */
-type RenditionResult = { key: string; uri: string | null };
+type RenditionResult = { key: string; imageId: string; uri: string | null };
 
 /** Renders `image` if `isEnabled`. The result stays available once it is disabled. */
 export function useDeviceRendition(
@@ -20,7 +20,7 @@ export function useDeviceRendition(
   const currentKey = getRenditionKey(image, size);
 
   const acceptResult = useEffectEvent((key: string, uri: string | null) => {
-    if (key === currentKey) setResult({ key, uri });
+    if (key === currentKey) setResult({ key, imageId: image.id, uri });
   });
   const startRender = useEffectEvent(
     (key: string, storageKey: string | null) => {
@@ -35,5 +35,7 @@ export function useDeviceRendition(
     if (isEnabled) startRender(currentKey, image.storageKey);
   }, [currentKey, image.storageKey, isEnabled]);
 
-  return result?.key === currentKey ? result : undefined;
+  // The previous edit stands in while the next one renders.
+  const isPlaceholder = isEnabled && result?.imageId === image.id;
+  return result?.key === currentKey || isPlaceholder ? result : undefined;
 }

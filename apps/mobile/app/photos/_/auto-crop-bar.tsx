@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { ActionBar } from "@/components/layout/screen";
 import { Button } from "@/components/ui/button";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useAutoCropBatch } from "@/lib/catalog/auto-crop-batch";
 
@@ -17,11 +18,12 @@ export function AutoCropBar(): ReactNode {
 
   return (
     <ActionBar>
-      <View className="flex-1">
+      <View className="flex-1 gap-1">
         <Text
           variant="strong"
           className="tabular-nums"
         >{`Auto cropping ${doneCount + 1} of ${totalCount}`}</Text>
+        <ProgressBar label="Auto crop" value={doneCount} max={totalCount} />
         <Text variant="caption">
           {doneCount > 0
             ? `About ${formatDistanceStrict(0, remainingMs, { roundingMethod: "ceil" })} left`

@@ -6,10 +6,9 @@ import type { Lot } from "@lotwright/core/entities/lot";
 import type { Photo } from "@lotwright/core/entities/photo";
 import { LotTag } from "@/components/lots/lot-tag";
 import { PhotoImage } from "@/components/photos/photo-image";
-import { Icon } from "@/components/ui/icon";
+import { Checkbox } from "@/components/ui/checkbox";
 import { Text } from "@/components/ui/text";
 import type { PhotoGroup } from "@/lib/catalog/use-photo-groups";
-import { mergeClasses } from "@/lib/class-names";
 import { useRows } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
@@ -21,44 +20,6 @@ type SelectionProps = {
   onToggle: (photos: readonly Photo[]) => void;
   onPress: (photo: Photo) => void;
 };
-
-type SelectToggleProps = {
-  label: string;
-  isChecked: boolean;
-  onPress: () => void;
-  className?: string;
-};
-
-function SelectToggle({
-  label,
-  isChecked,
-  onPress,
-  className,
-}: SelectToggleProps): ReactNode {
-  return (
-    <Pressable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={isChecked}
-      onPress={onPress}
-      className={mergeClasses(
-        "size-11 items-center justify-center rounded-full active:opacity-70",
-        className,
-      )}
-    >
-      <View
-        className={mergeClasses(
-          "size-6 items-center justify-center rounded-full border-2",
-          isChecked ? "border-primary bg-primary" : "border-muted bg-card/80",
-        )}
-      >
-        {isChecked && (
-          <Icon name="check" size={16} className="text-on-primary" />
-        )}
-      </View>
-    </Pressable>
-  );
-}
 
 const LotPhotos = memo(function LotPhotos({
   lot,
@@ -76,10 +37,10 @@ const LotPhotos = memo(function LotPhotos({
           {lot.title || "Untitled lot"}
         </Text>
         {canEdit && (
-          <SelectToggle
+          <Checkbox
             label={`Select lot ${lot.lotNumber}`}
-            isChecked={photos.every(photo => selectedIds.has(photo.id))}
-            onPress={() => onToggle(photos)}
+            value={photos.every(photo => selectedIds.has(photo.id))}
+            onChange={() => onToggle(photos)}
           />
         )}
       </View>
@@ -108,12 +69,14 @@ const LotPhotos = memo(function LotPhotos({
                 </PhotoImage>
               </Pressable>
               {canEdit && (
-                <SelectToggle
-                  label={`Select ${name}`}
-                  isChecked={isSelected}
-                  onPress={() => onToggle([photo])}
-                  className="absolute top-1 right-1"
-                />
+                <View className="absolute top-1 right-1">
+                  <View className="absolute inset-[11px] rounded-md bg-card/80" />
+                  <Checkbox
+                    label={`Select ${name}`}
+                    value={isSelected}
+                    onChange={() => onToggle([photo])}
+                  />
+                </View>
               )}
             </View>
           );
