@@ -7,7 +7,7 @@ import {
 } from "@lotwright/core/audio/pcm";
 
 /** A tone, or silence if `frequency` is 0. */
-export type AudioSpan = [frequency: number, seconds: number];
+type AudioSpan = [frequency: number, seconds: number];
 
 /** Adds reproducible white noise with an RMS of `noiseLevel`. */
 export function addNoise(audio: PcmAudio, noiseLevel: number): PcmAudio {

@@ -21,7 +21,7 @@ const SPEECH_TO_NOISE_RATIO = 2;
 
 type Frame = { samples: Float32Array; level: number };
 
-export type SegmenterState = {
+type SegmenterState = {
   /** Frames that are not yet emitted or discarded. */
   frames: Frame[];
   /** Samples that do not yet fill a frame. */

@@ -46,6 +46,7 @@ function commitRow(
 
 function openRow(dictation: Dictation, row: DraftRow): Dictation {
   return commitRow(dictation, row, {
+    lotNumber: row.lotNumber,
     field: row.fields.title ? null : "title",
     nextLotNumber: advanceNextLotNumber(1, row.lotNumber),
     isProvisional: row.numberSource === "provisional",
@@ -149,7 +150,13 @@ export function applyCommand(
 
   const { cursor } = dictation;
   const currentRow = findRow(dictation, cursor.rowId);
-  if (!currentRow) return applyCommand(applyNext(dictation), command, clipId);
+  if (!currentRow) {
+    // The speech may continue a row that was just confirmed or deleted.
+    const doubt = cursor.lotNumber
+      ? createRenumberDoubt(cursor.lotNumber)
+      : undefined;
+    return applyCommand(applyNext(dictation, doubt), command, clipId);
+  }
 
   const row = annotateRow(currentRow, command.doubt, clipId);
   if (command.type === "field")

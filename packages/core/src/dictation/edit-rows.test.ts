@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { applyUtterance, createDictation } from ".";
 import { editRow, joinRow, removeRows, resolveDoubt } from "./edit-rows";
-import { listVisibleRows } from "./rows";
+import { formatQuestion, listVisibleRows } from "./rows";
 
 function dictateText(text, dictation = createDictation(1)) {
   return applyUtterance(dictation, { text });
@@ -65,4 +65,10 @@ test("joining a row closes the gap in the numbers", () => {
 test("numbering continues after all rows are removed", () => {
   const emptied = removeRows(dictateText("lot 3 gate"), [1]);
   expect(summarizeRows(dictateText("next sled", emptied))).toEqual(["4 sled"]);
+});
+
+test("a detail spoken after its row is removed raises a doubt", () => {
+  const emptied = removeRows(dictateText("lot 3 gate"), [1]);
+  const [row] = dictateText("quantity two", emptied).rows;
+  expect(formatQuestion(row, row.doubts[0])).toBe("Lot 4, or lot 3?");
 });

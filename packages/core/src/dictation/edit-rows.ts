@@ -26,7 +26,12 @@ function renumberFollowingRows(dictation: Dictation, rowId: number): Dictation {
     const nextLotNumber = advanceNextLotNumber(1, row.lotNumber);
     const isProvisional = row.numberSource === "provisional";
     if (row.id === cursor.rowId)
-      cursor = { ...cursor, nextLotNumber, isProvisional };
+      cursor = {
+        ...cursor,
+        lotNumber: row.lotNumber,
+        nextLotNumber,
+        isProvisional,
+      };
 
     const followingRow = rows[index + 1];
     if (

@@ -55,7 +55,7 @@ export function applyPausedUtterances(dictation: Dictation): Dictation {
   });
 }
 
-export type ParsedRow = DictatedFields & {
+type ParsedRow = DictatedFields & {
   lotNumber: string;
   title: string;
   /** A question for the user, present if the row has two readings. */

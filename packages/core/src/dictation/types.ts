@@ -65,6 +65,8 @@ export type DraftRow = {
 
 export type Cursor = {
   rowId: number | null;
+  /** The number of the current row, which outlives that row's removal. */
+  lotNumber?: string;
   /** The field that receives text. Null on return to a row that has a title. */
   field: TextField | null;
   nextLotNumber: number;

@@ -6,6 +6,8 @@ import {
   SPEECH_SAMPLE_RATE,
 } from "@lotwright/core/audio/pcm";
 
+const INT16_SCALE = 2 ** 15;
+
 type WavFormat = {
   numChannels: number;
   sampleRate: number;
@@ -24,7 +26,8 @@ function mixToMono(
   );
   interleaved.forEach((sample, index) => {
     const frameIndex = Math.floor(index / channelCount);
-    samples[frameIndex] = (samples[frameIndex] ?? 0) + sample / channelCount;
+    samples[frameIndex] =
+      (samples[frameIndex] ?? 0) + sample / INT16_SCALE / channelCount;
   });
   return samples;
 }
@@ -40,7 +43,7 @@ export default function decodeWav(bytes: Uint8Array): DecodeResult {
         error: `A recording can be up to ${MAX_CLIP_SECONDS} seconds long`,
       };
 
-    wav.toBitDepth("32f");
+    if (wav.bitDepth !== "16") wav.toBitDepth("16");
     if (sampleRate !== SPEECH_SAMPLE_RATE) wav.toSampleRate(SPEECH_SAMPLE_RATE);
     const samples = mixToMono(wav.getSamples(true), numChannels);
     return { audio: { samples, sampleRate: SPEECH_SAMPLE_RATE } };

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import type { ReviewedRow } from "@lotwright/core/dictation/review";
@@ -19,7 +19,7 @@ import { listRowActions, type RowMenuOptions } from "./row-menu-actions";
 
 type RowItemProps = ReviewedRow & RowMenuOptions & { recorder: Recorder };
 
-export function RowItem(props: RowItemProps): ReactNode {
+function RowContent(props: RowItemProps): ReactNode {
   const { row, lot, question, error, isSelected, isFirst, batch, recorder } =
     props;
   const coverPhoto = useReplica(
@@ -97,3 +97,22 @@ export function RowItem(props: RowItemProps): ReactNode {
     </View>
   );
 }
+
+function serializeRowProps({
+  row,
+  question,
+  error,
+  isSelected,
+  isFirst,
+}: RowItemProps): string {
+  return JSON.stringify([row, question, error, isSelected, isFirst]);
+}
+
+// Compares by value, because each update reloads every row from storage.
+export const RowItem = memo(
+  RowContent,
+  (previous, next) =>
+    previous.lot === next.lot &&
+    previous.recorder === next.recorder &&
+    serializeRowProps(previous) === serializeRowProps(next),
+);
