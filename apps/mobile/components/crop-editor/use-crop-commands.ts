@@ -82,11 +82,19 @@ export function useCropCommands(
     applyEdit(expandToShape(baseEdit, nextShape, image), "shape");
   }
 
+  /** Keeps a rotation that was made while `proposal` was computed. */
+  function applyProposal(proposal: PhotoEdit): void {
+    draft.updateHistory(history => {
+      const degrees = history.present.rotation - proposal.rotation;
+      return pushEdit(history, rotateEdit(proposal, degrees), "command");
+    });
+  }
+
   async function runAutoCrop(): Promise<void> {
     try {
       const proposal = await proposeCrop({ ...image, ...edit }, shape);
       if (openImageId.current !== image.id) return;
-      if (proposal) applyEdit(proposal, "command");
+      if (proposal) applyProposal(proposal);
       else
         showToast({
           message: "No plain backdrop to trim, so the frame stays as it is",
