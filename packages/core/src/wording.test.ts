@@ -27,6 +27,7 @@ test.each([
   "Victorian style chair",
   "Untested; working order unknown",
   "Not tested",
+  "35mm camera",
   "Set of 4 in a box",
 ])("passes %j", aiText => {
   expect(listFlaggedWords(aiText)).toEqual([]);

@@ -43,8 +43,9 @@ const CLAIM_RULES: ClaimRule[] = [
     reason: "Photos cannot show that it works. Write “untested.”",
   },
   {
+    // "35mm" names a film format, not a measurement.
     pattern:
-      /\b\d+(?:[./]\d+)?(?: ?[x×] ?\d+(?:[./]\d+)?){0,2}(?:[ -]?(?:inch(?:es)?|in(?=[.,;)]|$| (?:tall|high|wide|long|deep|x)\b)|cm|mm|centimeters?|ft|feet|foot|lbs?|pounds?|oz|ounces?|kg|grams?|carats?)\b|["″](?= ?(?:tall|high|wide|long|deep|[hwdlx])\b))/gi,
+      /\b(?!35 ?mm)\d+(?:[./]\d+)?(?: ?[x×] ?\d+(?:[./]\d+)?){0,2}(?:[ -]?(?:inch(?:es)?|in(?=[.,;)]|$| (?:tall|high|wide|long|deep|x)\b)|cm|mm|centimeters?|ft|feet|foot|lbs?|pounds?|oz|ounces?|kg|grams?|carats?)\b|["″](?= ?(?:tall|high|wide|long|deep|[hwdlx])\b))/gi,
     reason: "No one entered this measurement.",
   },
 ];

@@ -43,7 +43,7 @@ const AMOUNT: Codec = {
 
 export const LOT_FIELD_CODECS = {
   lotNumber: CODE,
-  title: PROSE,
+  title: { ...PROSE, parseText: text => text.replace(/\n/g, " ") },
   description: PROSE,
   quantity: INTEGER,
   startingBid: AMOUNT,

@@ -25,6 +25,10 @@ export function TextFields({ lot }: { lot: Lot }): ReactNode {
       <LotInput
         lot={lot}
         name="title"
+        // Wraps, so that a reviewer on a phone can read the whole title.
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={{ minHeight: 44 }}
         label="Title"
         autoCapitalize="words"
         accessory={

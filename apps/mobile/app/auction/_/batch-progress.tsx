@@ -51,7 +51,7 @@ export function BatchProgress({ auctionId }: { auctionId: string }): ReactNode {
   const batch = useRow("auction", auctionId)?.aiBatch;
   const lots = useRows("lot", "auctionId", auctionId);
   const canEdit = useWritePermission("lot.edit", auctionId);
-  const describeLots = useDescribeLots(auctionId);
+  const { describeLots } = useDescribeLots(auctionId);
   const stopCommand = useOnlineCommand(api =>
     api.describing.stopBatch({ id: auctionId }),
   );

@@ -13,7 +13,7 @@ export function DescribeAllButton({
   auctionId: string;
 }): ReactNode {
   const canEdit = usePermission("lot.edit");
-  const describeLots = useDescribeLots(auctionId);
+  const { describeLots, isRequesting } = useDescribeLots(auctionId);
   if (!canEdit) return null;
 
   function describeAllLots(): void {
@@ -25,6 +25,7 @@ export function DescribeAllButton({
     <ToolbarButton
       icon="sparkles"
       label="Describe all"
+      disabled={isRequesting}
       onPress={describeAllLots}
     />
   );

@@ -33,7 +33,7 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
     ),
   );
   const [editedField, setEditedField] = useState<BulkField>();
-  const describeLots = useDescribeLots(auctionId, () =>
+  const { describeLots } = useDescribeLots(auctionId, () =>
     endSelection(auctionId),
   );
   const disabled = lots.length === 0;

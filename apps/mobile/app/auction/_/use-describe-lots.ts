@@ -25,18 +25,21 @@ async function requestOverwriteChoice(lots: Lot[]): Promise<boolean | null> {
   });
 }
 
-/** Returns a function that queues lots as a batch, asking once about edited text. */
+/** Queues lots as a batch, asking once about edited text. */
 export function useDescribeLots(
   auctionId: string,
   onQueued?: () => void,
-): (lots: readonly Lot[]) => Promise<void> {
+): {
+  describeLots: (lots: readonly Lot[]) => Promise<void>;
+  isRequesting: boolean;
+} {
   const isOnline = useIsOnline();
   const command = useOnlineCommand(
     (api, input: { lotIds: string[]; overwrite: boolean }) =>
       api.describing.describeAll({ id: auctionId, ...input }),
   );
 
-  return async candidateLots => {
+  async function describeLots(candidateLots: readonly Lot[]): Promise<void> {
     if (!isOnline)
       return showToast({ message: NEEDS_CONNECTION_MESSAGE, isError: true });
     const lots = candidateLots.filter(
@@ -53,5 +56,7 @@ export function useDescribeLots(
         { lotIds: lots.map(lot => lot.id), overwrite },
         { onSuccess: onQueued },
       );
-  };
+  }
+
+  return { describeLots, isRequesting: command.isPending };
 }
