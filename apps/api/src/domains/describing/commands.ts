@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { eq } from "drizzle-orm";
 
+import { chunkItems, getFirstItem } from "@lotwright/core/collections";
 import { needsDescription } from "@lotwright/core/describing";
 import { isDescriptionPending, type Lot } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
@@ -23,25 +24,34 @@ type RequestOptions = {
   aiHint?: string;
 };
 
-async function insertRequest(
+const INSERT_CHUNK_SIZE = 1000;
+
+/** Marks `lots` as queued and inserts their requests. Resolves to the updated lots. */
+async function insertRequests(
   writer: CompanyWriter,
-  lot: StoredRow<"lot">,
+  lots: StoredRow<"lot">[],
   { overwrite, aiBatchId, aiHint }: RequestOptions,
-): Promise<Lot> {
-  const queuedLot = await writer.updateRow("lot", lot, {
+): Promise<Lot[]> {
+  const patch = {
     aiStatus: "queued",
     aiError: null,
     aiBatchId,
     aiHint,
-  });
-  await writer.database.insert(descriptionRequests).values({
+  } as const;
+  const queuedLots: Lot[] = [];
+  for (const lot of lots)
+    queuedLots.push(await writer.updateRow("lot", lot, patch));
+
+  const requests = queuedLots.map(lot => ({
     lotId: lot.id,
     auctionId: lot.auctionId,
-    queuedVersion: queuedLot.version,
+    queuedVersion: lot.version,
     overwrite,
     isBatch: aiBatchId !== null,
-  });
-  return queuedLot;
+  }));
+  for (const chunk of chunkItems(requests, INSERT_CHUNK_SIZE))
+    await writer.database.insert(descriptionRequests).values(chunk);
+  return queuedLots;
 }
 
 /** Queues one lot ahead of any batch, replacing a request that it already has. */
@@ -61,11 +71,13 @@ export async function queueLot(
     .delete(descriptionRequests)
     .where(eq(descriptionRequests.lotId, id));
   await enqueueAuctionSlots(writer, lot.auctionId);
-  return insertRequest(writer, lot, {
-    overwrite,
-    aiBatchId: null,
-    aiHint: hint,
-  });
+  return getFirstItem(
+    await insertRequests(writer, [lot], {
+      overwrite,
+      aiBatchId: null,
+      aiHint: hint,
+    }),
+  );
 }
 
 /** Adds `lots` to the auction's running batch, or else starts a new one. */
@@ -86,8 +98,7 @@ export async function addLotsToBatch(
       : { id: randomUUID(), startedAt: writer.timestamp, error: null };
 
   await writer.updateRow("auction", auction, { aiBatch });
-  for (const lot of lots)
-    await insertRequest(writer, lot, { overwrite, aiBatchId: aiBatch.id });
+  await insertRequests(writer, lots, { overwrite, aiBatchId: aiBatch.id });
   await enqueueAuctionSlots(writer, auction.id);
 }
 
