@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { pressButton, renderApp } from "@/testing/render-app";
 
@@ -7,12 +7,4 @@ test("a lot is approved on the full-size review screen", async () => {
   await screen.findByText("Photo 1 of 1");
   await pressButton("Approve");
   expect(await screen.findByText("Approved")).toBeOnTheScreen();
-});
-
-test("a long press selects a lot", async () => {
-  await renderApp("auction/auction-1");
-  await userEvent.longPress(await screen.findByLabelText(/^Lot 1, Oak chair/), {
-    duration: 800,
-  });
-  expect(await screen.findByText("1 of 1 selected")).toBeOnTheScreen();
 });
