@@ -12,6 +12,7 @@ import type { ServerContext } from "@/api/server-context";
 import type { MediaStore } from "@/api/services/media/media-store";
 
 import { insertMember } from "../insert-member";
+import { getCatalogFields } from "./catalog-fields";
 import { SAMPLE_OBJECTS } from "./objects";
 import type { SampleObject } from "./objects/sample-object";
 import {
@@ -22,12 +23,13 @@ import {
   SAMPLE_PASSWORD,
   type SampleAuction,
 } from "./sample-data";
+import { seedLibrary } from "./seed-library";
 import { renderStillLife } from "./still-life";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function buildLotPatch(
-  { title, description, estimateLow }: SampleObject,
+  sampleObject: SampleObject,
   index: number,
   sample: SampleAuction,
 ): RowPatch<"lot"> {
@@ -37,15 +39,11 @@ function buildLotPatch(
       ? { saleResult: "unsold" }
       : {
           saleResult: "sold",
-          hammerPrice: String(estimateLow + 10 * (index % 4)),
+          hammerPrice: String(sampleObject.estimateLow + 10 * (index % 4)),
         };
 
   return {
-    title,
-    description,
-    startingBid: String(estimateLow / 2),
-    estimateLow: String(estimateLow),
-    estimateHigh: String(estimateLow * 1.5),
+    ...getCatalogFields(sampleObject),
     location: `Bay ${1 + (index % 3)}`,
     aiStatus: "done",
     aiFields: [...AI_TEXT_FIELDS],
@@ -132,6 +130,7 @@ export async function seedSampleCompany({
         }
         for (const sample of SAMPLE_AUCTIONS)
           await seedAuction(writer, media, sample);
+        await seedLibrary(writer, media);
       },
     );
   });

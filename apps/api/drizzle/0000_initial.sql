@@ -103,6 +103,63 @@ CREATE TABLE "description_requests" (
 	CONSTRAINT "description_requests_lot_unique" UNIQUE("lot_id")
 );
 --> statement-breakpoint
+CREATE TABLE "folders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"parent_id" uuid,
+	CONSTRAINT "folders_parent_check" CHECK ("folders"."parent_id" <> "folders"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_lots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"starting_bid" numeric(12, 2),
+	"estimate_low" numeric(12, 2),
+	"estimate_high" numeric(12, 2),
+	"is_priced_per_item" boolean NOT NULL,
+	"barcode" text,
+	"barcode_type" text,
+	"condition" text NOT NULL,
+	"dimensions" text NOT NULL,
+	"folder_id" uuid,
+	"source_lot_id" uuid,
+	"created_by" text NOT NULL,
+	"use_count" integer NOT NULL,
+	CONSTRAINT "saved_lots_estimate_check" CHECK ("saved_lots"."estimate_low" <= "saved_lots"."estimate_high")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"sort_key" double precision NOT NULL,
+	"storage_key" uuid,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"rotation" integer NOT NULL,
+	"crop" jsonb,
+	"upload_state" text NOT NULL,
+	"captured_at" timestamp with time zone NOT NULL,
+	"saved_lot_id" uuid NOT NULL,
+	"source_photo_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "lots" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" bigint NOT NULL,
@@ -120,13 +177,13 @@ CREATE TABLE "lots" (
 	"starting_bid" numeric(12, 2),
 	"estimate_low" numeric(12, 2),
 	"estimate_high" numeric(12, 2),
-	"reserve" numeric(12, 2),
 	"is_priced_per_item" boolean NOT NULL,
 	"barcode" text,
 	"barcode_type" text,
-	"consigner_id" uuid,
 	"condition" text NOT NULL,
 	"dimensions" text NOT NULL,
+	"reserve" numeric(12, 2),
+	"consigner_id" uuid,
 	"location" text NOT NULL,
 	"private_notes" text NOT NULL,
 	"sale_result" text,
@@ -154,7 +211,6 @@ CREATE TABLE "photos" (
 	"auction_id" uuid NOT NULL,
 	"lot_id" uuid NOT NULL,
 	"sort_key" double precision NOT NULL,
-	"position" integer NOT NULL,
 	"storage_key" uuid,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
@@ -162,6 +218,7 @@ CREATE TABLE "photos" (
 	"crop" jsonb,
 	"upload_state" text NOT NULL,
 	"captured_at" timestamp with time zone NOT NULL,
+	"position" integer NOT NULL,
 	CONSTRAINT "photos_rotation_check" CHECK ("photos"."rotation" in (0, 90, 180, 270))
 );
 --> statement-breakpoint
@@ -181,6 +238,12 @@ ALTER TABLE "consigners" ADD CONSTRAINT "consigners_company_id_companies_id_fk" 
 ALTER TABLE "consigners" ADD CONSTRAINT "consigners_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "description_requests" ADD CONSTRAINT "description_requests_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "description_requests" ADD CONSTRAINT "description_requests_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_lots" ADD CONSTRAINT "saved_lots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_lots" ADD CONSTRAINT "saved_lots_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_photos" ADD CONSTRAINT "saved_photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_photos" ADD CONSTRAINT "saved_photos_saved_lot_id_saved_lots_id_fk" FOREIGN KEY ("saved_lot_id") REFERENCES "public"."saved_lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_consigner_id_consigners_id_fk" FOREIGN KEY ("consigner_id") REFERENCES "public"."consigners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -195,6 +258,14 @@ CREATE INDEX "auctions_pull_index" ON "auctions" USING btree ("company_id","vers
 CREATE INDEX "consigners_pull_index" ON "consigners" USING btree ("auction_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "consigners_code_unique" ON "consigners" USING btree ("auction_id","code") WHERE "consigners"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "description_requests_order_index" ON "description_requests" USING btree ("auction_id","is_batch","queued_version");--> statement-breakpoint
+CREATE INDEX "folders_pull_index" ON "folders" USING btree ("company_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "folders_name_unique" ON "folders" USING btree (coalesce("parent_id", "company_id"),lower("name")) WHERE "folders"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "saved_lots_pull_index" ON "saved_lots" USING btree ("company_id","version");--> statement-breakpoint
+CREATE INDEX "saved_lots_folder_index" ON "saved_lots" USING btree ("folder_id");--> statement-breakpoint
+CREATE INDEX "saved_lots_source_index" ON "saved_lots" USING btree ("source_lot_id");--> statement-breakpoint
+CREATE INDEX "saved_photos_pull_index" ON "saved_photos" USING btree ("company_id","version");--> statement-breakpoint
+CREATE INDEX "saved_photos_lot_index" ON "saved_photos" USING btree ("saved_lot_id");--> statement-breakpoint
+CREATE INDEX "saved_photos_source_index" ON "saved_photos" USING btree ("source_photo_id");--> statement-breakpoint
 CREATE INDEX "lots_pull_index" ON "lots" USING btree ("auction_id","version");--> statement-breakpoint
 CREATE INDEX "lots_consigner_index" ON "lots" USING btree ("consigner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "lots_number_unique" ON "lots" USING btree ("auction_id","lot_number") WHERE "lots"."deleted_at" is null;--> statement-breakpoint

@@ -5,6 +5,11 @@ import { auctionRouter } from "./domains/auctions/router";
 import { consignerRouter } from "./domains/consigners/router";
 import { describingRouter } from "./domains/describing/router";
 import { exportRouter } from "./domains/exports/router";
+import {
+  folderRouter,
+  savedLotRouter,
+  savedPhotoRouter,
+} from "./domains/library/router";
 import { lotRouter } from "./domains/lots/router";
 import { photoRouter } from "./domains/photos/router";
 import { speechRouter } from "./domains/speech/router";
@@ -22,8 +27,11 @@ export const router = publicProcedures.router({
   consigner: consignerRouter,
   describing: describingRouter,
   export: exportRouter,
+  folder: folderRouter,
   lot: lotRouter,
   photo: photoRouter,
+  savedLot: savedLotRouter,
+  savedPhoto: savedPhotoRouter,
   speech: speechRouter,
   sync: syncRouter,
 });

@@ -10,10 +10,13 @@ import { AuctionScreen } from "./auction";
 import { AuctionsScreen } from "./auctions";
 import { CameraScreen } from "./camera";
 import { ExportScreen } from "./export";
+import { AddFromLibraryScreen, LibraryScreen } from "./library";
 import { LotScreen } from "./lot";
 import { PhotoEditorScreen } from "./photo-editor";
 import { PhotosScreen } from "./photos";
 import { ReviewScreen } from "./review";
+import { SavedLotScreen } from "./saved-lot";
+import { SavedPhotoEditorScreen } from "./saved-photo-editor";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { SignUpScreen } from "./sign-up";
@@ -35,6 +38,7 @@ const Tabs = createBottomTabNavigator({
   ),
   screens: {
     Auctions: { screen: AuctionsScreen, linking: "" },
+    Library: { screen: LibraryScreen, linking: "library" },
     Settings: { screen: SettingsScreen, linking: "settings" },
   },
 });
@@ -61,6 +65,16 @@ export const RootStack = createNativeStackNavigator({
           screen: PhotoEditorScreen,
           linking: "auction/:auctionId/photo/:photoId",
           // The back swipe on iOS would compete with dragging the frame.
+          options: { gestureEnabled: false },
+        },
+        AddFromLibrary: {
+          screen: AddFromLibraryScreen,
+          linking: "auction/:auctionId/library",
+        },
+        SavedLot: { screen: SavedLotScreen, linking: "saved-lot/:savedLotId" },
+        SavedPhotoEditor: {
+          screen: SavedPhotoEditorScreen,
+          linking: "saved-lot/:savedLotId/photo/:photoId",
           options: { gestureEnabled: false },
         },
         Voice: { screen: VoiceScreen, linking: "auction/:auctionId/voice" },

@@ -23,6 +23,7 @@ const ROLES_BY_PERMISSION = {
   "lot.edit": CATALOG_ROLES,
   "photo.edit": ALL_ROLES,
   "consigner.edit": CATALOG_ROLES,
+  "library.manage": CATALOG_ROLES,
   "confidential.read": CATALOG_ROLES,
 } satisfies Record<string, Role[]>;
 

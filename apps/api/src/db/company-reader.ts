@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 
 import type { EntityName } from "@lotwright/core/entities";
 import { createApiError } from "@lotwright/core/errors";
@@ -45,6 +45,23 @@ export class CompanyReader {
       options,
     );
     return row;
+  }
+
+  /** Gets the live rows in the order of `ids`; throws NOT_FOUND if one is missing. */
+  async getRows<Name extends EntityName>(
+    entity: Name,
+    ids: string[],
+  ): Promise<StoredRow<Name>[]> {
+    const rows = await this.listRows(
+      entity,
+      inArray(getEntityTable(entity).id, ids),
+    );
+    const rowsById = new Map(rows.map(row => [row.id, row]));
+    return ids.map(id => {
+      const row = rowsById.get(id);
+      if (!row) throw createApiError("NOT_FOUND");
+      return row;
+    });
   }
 
   /** Like `findRow`, but throws NOT_FOUND. */

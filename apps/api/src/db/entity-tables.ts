@@ -5,6 +5,7 @@ import type { EntityName, Row } from "@lotwright/core/entities";
 import { companies, members } from "./schema/accounts";
 import { auctions } from "./schema/auctions";
 import { consigners } from "./schema/consigners";
+import { folders, savedLots, savedPhotos } from "./schema/library";
 import { lots } from "./schema/lots";
 import { photos } from "./schema/photos";
 
@@ -13,9 +14,12 @@ export const ENTITY_TABLES = {
   auction: auctions,
   company: companies,
   consigner: consigners,
+  folder: folders,
   lot: lots,
   member: members,
   photo: photos,
+  savedLot: savedLots,
+  savedPhoto: savedPhotos,
 } satisfies { [Name in EntityName]: PgTable & { $inferSelect: Row<Name> } };
 
 export type EntityTable<Name extends EntityName = EntityName> =

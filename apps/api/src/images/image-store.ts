@@ -1,4 +1,5 @@
 import { hash, randomUUID } from "node:crypto";
+import { posix } from "node:path";
 
 import { createApiError, isApiError } from "@lotwright/core/errors";
 import {
@@ -98,6 +99,28 @@ export async function readRendition(
   const rendition = await renderJpeg(master, image, RENDITION_EDGES[size]);
   await media.writeObject(renditionPath, rendition);
   return rendition;
+}
+
+/** Copies the master and its cached renditions to `targetKey`, byte for byte. */
+export async function copyImage(
+  media: MediaStore,
+  companyId: string,
+  sourceKey: string,
+  targetKey: string,
+): Promise<void> {
+  const sourceDirectory = getImageDirectory(companyId, sourceKey);
+  const targetDirectory = getImageDirectory(companyId, targetKey);
+  const renditionFilenames = (await media.listObjects(sourceDirectory))
+    .map(({ path }) => posix.basename(path))
+    .filter(filename => filename.endsWith(".jpg"));
+  await Promise.all(
+    [MASTER_FILENAME, ...renditionFilenames].map(filename =>
+      media.copyObject(
+        `${sourceDirectory}/${filename}`,
+        `${targetDirectory}/${filename}`,
+      ),
+    ),
+  );
 }
 
 export function deleteImage(

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTabBarStore } from "@/lib/tab-bar";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { TabButton } from "./tab-button";
@@ -15,7 +16,8 @@ export function FloatingTabs({
 }): ReactNode {
   const tabs = useTabItems(activeTabName);
   const bottom = Math.max(useSafeAreaInsets().bottom, 20);
-  if (useLayout() !== "phone") return null;
+  const { isHidden } = useTabBarStore();
+  if (useLayout() !== "phone" || isHidden) return null;
 
   return (
     <View

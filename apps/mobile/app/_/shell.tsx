@@ -13,7 +13,12 @@ import { useLayout } from "@/lib/theme/use-layout";
 
 import { Rail } from "./rail";
 
-const FULL_WINDOW_SCREENS = ["Camera", "PhotoEditor", "Review"];
+const FULL_WINDOW_SCREENS = [
+  "Camera",
+  "PhotoEditor",
+  "Review",
+  "SavedPhotoEditor",
+];
 
 /** Surrounds the stack with the rail, and hosts dialogs and toasts above it. */
 export function Shell({

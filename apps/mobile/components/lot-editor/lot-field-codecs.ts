@@ -59,23 +59,33 @@ export const LOT_FIELD_CODECS = {
 
 export type LotInputName = keyof typeof LOT_FIELD_CODECS;
 
+/** Parses `text` as the field `name` of `row`. The result is empty if the value is unchanged. */
+export function parseFieldText(
+  row: Partial<LotFields>,
+  name: LotInputName,
+  text: string,
+): { patch?: Partial<LotFields>; errorMessage?: string } {
+  const { data: value, error } = lotFieldsSchema.shape[name].safeParse(
+    LOT_FIELD_CODECS[name].parseText(text),
+  );
+  if (error) return { errorMessage: error.issues[0]?.message };
+  if (value === row[name]) return {};
+
+  const patch: Partial<LotFields> = { [name]: value };
+  const errorMessage = getEstimateError({ ...row, ...patch });
+  return errorMessage ? { errorMessage } : { patch };
+}
+
 /** Saves `text` to the lot's field, or returns the reason that it is invalid. */
 export function saveLotText(
   lot: Lot,
   name: LotInputName,
   text: string,
 ): string | undefined {
-  const { data: value, error } = lotFieldsSchema.shape[name].safeParse(
-    LOT_FIELD_CODECS[name].parseText(text),
-  );
-  if (error) return error.issues[0]?.message;
-  if (value === lot[name]) return undefined;
-
-  const patch: Partial<LotFields> = { [name]: value };
+  const { patch, errorMessage } = parseFieldText(lot, name, text);
+  if (!patch) return errorMessage;
   if (patch.lotNumber && findLotByNumber(lot.auctionId, patch.lotNumber))
     return createApiError("LOT_NUMBER_USED").message;
-  const estimateError = getEstimateError({ ...lot, ...patch });
-  if (estimateError) return estimateError;
 
   void updateLot(lot, patch);
   return undefined;

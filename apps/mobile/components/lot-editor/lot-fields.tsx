@@ -6,6 +6,7 @@ import { type Lot, MAX_TITLE_LENGTH } from "@lotwright/core/entities/lot";
 import { findLotClaims } from "@lotwright/core/wording";
 import { ConsignerSelect } from "@/components/consigners/consigner-select";
 import { ClaimList } from "@/components/describing/claim-list";
+import { TitleSuggestions } from "@/components/library/title-suggestions";
 import { LotStatusBadge } from "@/components/lots/lot-status-badge";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
@@ -38,6 +39,7 @@ export function TextFields({ lot }: { lot: Lot }): ReactNode {
           >{`${lot.title.length}/${MAX_TITLE_LENGTH}`}</Text>
         }
       />
+      {canEdit && <TitleSuggestions lot={lot} />}
       <LotInput
         multiline
         lot={lot}

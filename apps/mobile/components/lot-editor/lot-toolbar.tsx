@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Lot } from "@lotwright/core/entities/lot";
+import { BookmarkButton } from "@/components/library/bookmark-button";
 import { DictateButton } from "@/components/voice/dictate-button";
 import { useWritePermission } from "@/lib/session/hooks";
 
 import { DescribeButton } from "./describe-button";
 
-/** The ways to fill in a lot other than typing. */
+/** The ways to fill in a lot other than typing, and its bookmark. */
 export function LotToolbar({ lot }: { lot: Lot }): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
   if (!canEdit) return null;
@@ -16,6 +17,7 @@ export function LotToolbar({ lot }: { lot: Lot }): ReactNode {
     <View className="flex-row gap-2">
       <DescribeButton lot={lot} />
       <DictateButton lot={lot} />
+      <BookmarkButton lot={lot} />
     </View>
   );
 }

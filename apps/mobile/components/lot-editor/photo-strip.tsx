@@ -1,16 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { Pressable } from "react-native";
 
 import type { Lot } from "@lotwright/core/entities/lot";
 import type { Photo } from "@lotwright/core/entities/photo";
+import { AddPhotosButton } from "@/components/photos/add-photos-button";
 import { MovePhotosDialog } from "@/components/photos/move-photos-dialog";
 import { PhotoOverflowDialog } from "@/components/photos/photo-overflow-dialog";
 import { SortableStrip } from "@/components/photos/sortable-strip";
-import type { BadgeProps } from "@/components/ui/badge";
-import { Icon } from "@/components/ui/icon";
+import { UPLOAD_BADGES } from "@/components/photos/upload-badges";
 import { Menu } from "@/components/ui/menu";
-import { Text } from "@/components/ui/text";
 import {
   addPhoto,
   deletePhotos,
@@ -20,13 +18,6 @@ import {
 import { pickPhotos } from "@/lib/device/pick-photos";
 import { useWritePermission } from "@/lib/session/hooks";
 import { useRows } from "@/lib/sync/hooks";
-
-const UPLOAD_BADGES: Record<Photo["uploadState"], BadgeProps | null> = {
-  pending: { label: "Waiting", tone: "overlay" },
-  uploading: { label: "Uploading", tone: "overlay" },
-  failed: { label: "Failed", tone: "danger" },
-  uploaded: null,
-};
 
 function AddPhotosTile({ lot }: { lot: Lot }): ReactNode {
   const navigation = useNavigation();
@@ -59,15 +50,7 @@ function AddPhotosTile({ lot }: { lot: Lot }): ReactNode {
           },
         ]}
         renderTrigger={triggerProps => (
-          <Pressable
-            role="button"
-            aria-label="Add photos"
-            className="h-[88px] w-[70px] items-center justify-center gap-0.5 rounded-xl border border-primary border-dashed hover:bg-tint active:bg-tint tablet:size-40 web:-outline-offset-2"
-            {...triggerProps}
-          >
-            <Icon name="camera" size={22} className="text-primary" />
-            <Text className="font-semibold text-primary text-xs">Add</Text>
-          </Pressable>
+          <AddPhotosButton icon="camera" {...triggerProps} />
         )}
       />
       {shouldShowOverflow && (

@@ -13,6 +13,8 @@ import type { ImageEdit } from "@/lib/photos/editable-image";
 import { getEngine } from "@/lib/session/workspace";
 import { showToast, showUndoToast } from "@/lib/toast";
 
+type PhotoEntity = "photo" | "savedPhoto";
+
 /**
  * Appends a photo to `lot` and resolves to its id once the file is stored. A
  * photo over the lot's limit is stored as refused, for the user to resolve.
@@ -53,33 +55,42 @@ function formatPhotoSubject(count: number): string {
   return count === 1 ? "Photo" : formatCount(count, "photo");
 }
 
-export function deletePhotos(photoIds: readonly string[]): void {
+export function deletePhotos(
+  photoIds: readonly string[],
+  entity: PhotoEntity = "photo",
+): void {
   const { mutations } = getEngine();
-  for (const id of photoIds) void mutations.deleteRow("photo", id);
+  for (const id of photoIds) void mutations.deleteRow(entity, id);
   showUndoToast(`${formatPhotoSubject(photoIds.length)} deleted`, () => {
-    for (const id of photoIds) void mutations.restoreRow("photo", id);
+    for (const id of photoIds) void mutations.restoreRow(entity, id);
   });
 }
 
 /** Writes the edits that change their photo, and returns the edits that they replaced. */
-export function writePhotoEdits(edits: readonly ImageEdit[]): ImageEdit[] {
+export function writePhotoEdits(
+  edits: readonly ImageEdit[],
+  entity: PhotoEntity = "photo",
+): ImageEdit[] {
   const { replica, mutations } = getEngine();
   const previousEdits: ImageEdit[] = [];
   for (const { id, edit } of edits) {
-    const photo = replica.findRow("photo", id);
+    const photo = replica.findRow(entity, id);
     if (!photo || areEditsEqual(photo, edit)) continue;
     previousEdits.push({ id, edit: photo });
     // A crop is relative to its rotation, so both are always written together.
-    void mutations.updateRow("photo", id, createEdit(edit.rotation, edit.crop));
+    void mutations.updateRow(entity, id, createEdit(edit.rotation, edit.crop));
   }
   return previousEdits;
 }
 
-export function savePhotoEdits(edits: readonly ImageEdit[]): void {
-  const previousEdits = writePhotoEdits(edits);
+export function savePhotoEdits(
+  edits: readonly ImageEdit[],
+  entity: PhotoEntity = "photo",
+): void {
+  const previousEdits = writePhotoEdits(edits, entity);
   if (previousEdits.length === 0) return;
   showUndoToast(`${formatPhotoSubject(previousEdits.length)} saved`, () =>
-    writePhotoEdits(previousEdits),
+    writePhotoEdits(previousEdits, entity),
   );
 }
 

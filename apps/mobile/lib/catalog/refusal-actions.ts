@@ -97,10 +97,12 @@ export function mergeRefusedLot(
 export async function discardRefusal({
   refusal,
   operation,
+  entity,
   entityId,
 }: RefusedChange): Promise<void> {
   const { mutations } = getEngine();
   await mutations.resubmitRefusal(refusal, () => null);
   // The row of a discarded upload would show as "uploading" forever.
-  if (operation === "upload") await mutations.deleteRow("photo", entityId);
+  if (operation === "upload" && (entity === "photo" || entity === "savedPhoto"))
+    await mutations.deleteRow(entity, entityId);
 }

@@ -13,9 +13,11 @@ const IRREGULAR_FIELD_LABELS: Record<string, string> = {
   assignedMemberIds: "assigned team",
   commissionPct: "commission",
   consignerId: "consigner",
+  folderId: "folder",
   isApproved: "approval",
   isPricedPerItem: "per-item pricing",
   lotId: "photo's lot",
+  parentId: "folder move",
   sortKey: "photo order",
 };
 

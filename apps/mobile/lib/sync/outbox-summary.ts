@@ -29,7 +29,7 @@ function summarizeOutbox(changes: readonly PendingChange[]): OutboxSummary {
   const editKeys = queuedChanges
     .filter(
       ({ entity, operation }) =>
-        entity !== "photo" ||
+        (entity !== "photo" && entity !== "savedPhoto") ||
         (operation !== "create" && operation !== "upload"),
     )
     .map(({ entityId, operation, patch }) =>

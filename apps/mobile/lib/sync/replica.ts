@@ -10,6 +10,7 @@ import {
 } from "@lotwright/core/entities";
 import { compareLots } from "@lotwright/core/entities/lot";
 import { comparePhotos } from "@lotwright/core/entities/photo";
+import { SAVED_LOT_COMPARATORS } from "@lotwright/core/library/tree";
 
 import type { PendingChange } from "./pending-change";
 import type { RowComparator } from "./row-index";
@@ -21,6 +22,8 @@ const ROW_COMPARATORS: {
   consigner: (left, right) => left.code.localeCompare(right.code),
   lot: compareLots,
   photo: comparePhotos,
+  savedLot: SAVED_LOT_COMPARATORS.newest,
+  savedPhoto: comparePhotos,
 };
 
 export type SyncState = {

@@ -63,12 +63,16 @@ export class RowMutations {
     });
   }
 
-  deleteRow(entity: EntityWith<"delete">, entityId: string): Promise<void> {
+  deleteRow<Entity extends EntityWith<"delete">>(
+    entity: Entity,
+    entityId: string,
+    options?: ChangePatch<Entity, "delete">,
+  ): Promise<void> {
     return this.outbox.appendChange({
       entity,
       entityId,
       operation: "delete",
-      patch: {},
+      patch: options ?? {},
     });
   }
 
@@ -113,6 +117,25 @@ export class RowMutations {
       savedChanges: [create, upload].map(change => ({ ...change, refusal })),
     });
     return target.entityId;
+  }
+
+  /** Stores the file at `sourceUri`, then queues the saved photo's row and its upload. */
+  async addSavedPhoto(
+    sourceUri: string,
+    patch: ChangePatch<"savedPhoto", "create">,
+  ): Promise<void> {
+    const entityId = this.adapters.createId();
+    await this.adapters.fileStorage.saveFile(entityId, sourceUri);
+    await this.outbox.commitUpdate({
+      savedChanges: (["create", "upload"] as const).map(operation =>
+        this.outbox.createChange({
+          entity: "savedPhoto",
+          entityId,
+          operation,
+          patch,
+        }),
+      ),
+    });
   }
 
   /** Queues a refusal's changes again. `reviseChange` may alter one, or drop it with null. */

@@ -47,6 +47,8 @@ export async function sendChange(
         "NOT_FOUND",
         "This photo's file is no longer on this device",
       );
+    if (entity === "savedPhoto")
+      return transport.postMultipart("/saved-photos", { id: entityId, file });
     return transport.postMultipart("/photos", {
       id: entityId,
       lotId: String(patch.lotId),

@@ -10,6 +10,11 @@ import { defineRoute } from "./base";
 import { consignerContract } from "./consigners";
 import { describingContract } from "./describing";
 import { exportContract } from "./exports";
+import {
+  folderContract,
+  savedLotContract,
+  savedPhotoContract,
+} from "./library";
 import { lotContract } from "./lots";
 import { photoContract } from "./photos";
 import { speechContract } from "./speech";
@@ -27,8 +32,11 @@ export const contract = {
   consigner: consignerContract,
   describing: describingContract,
   export: exportContract,
+  folder: folderContract,
   lot: lotContract,
   photo: photoContract,
+  savedLot: savedLotContract,
+  savedPhoto: savedPhotoContract,
   speech: speechContract,
   sync: syncContract,
 };

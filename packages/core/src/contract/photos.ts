@@ -17,7 +17,7 @@ import {
 
 const edgeLengthSchema = z.int().min(0).max(100_000);
 
-const createPhotoSchema = photoFieldsSchema
+export const createPhotoSchema = photoFieldsSchema
   .extend({
     id: idSchema,
     capturedAt: z.iso.datetime({ offset: true }).regex(/^[12]/),
@@ -27,7 +27,7 @@ const createPhotoSchema = photoFieldsSchema
   .partial()
   .extend({ lotId: idSchema });
 
-const uploadPhotoSchema = createPhotoSchema
+export const uploadPhotoSchema = createPhotoSchema
   .pick({ id: true, lotId: true, capturedAt: true })
   .extend({
     file: z

@@ -1,8 +1,17 @@
 import { z } from "zod";
 
+import { hasPermission, type Permission, type Role } from "../permissions";
 import { AUCTION_DEFAULTS, auctionSchema } from "./auction";
 import { companySchema } from "./company";
 import { CONSIGNER_DEFAULTS, consignerSchema } from "./consigner";
+import {
+  FOLDER_DEFAULTS,
+  folderSchema,
+  SAVED_LOT_DEFAULTS,
+  SAVED_PHOTO_DEFAULTS,
+  savedLotSchema,
+  savedPhotoSchema,
+} from "./library";
 import { LOT_DEFAULTS, lotSchema } from "./lot";
 import { memberSchema } from "./member";
 import { PHOTO_DEFAULTS, photoSchema } from "./photo";
@@ -13,6 +22,8 @@ type EntityDefinition = {
   scope: "company" | "auction";
   /** Values of the fields that a create omits, on the server and the device. */
   defaults: object;
+  /** The permission that a pull requires. Defaults to "company.read". */
+  readPermission?: Permission;
 };
 
 /** Every entity that syncs to devices. */
@@ -31,6 +42,24 @@ export const ENTITIES = {
   },
   lot: { schema: lotSchema, scope: "auction", defaults: LOT_DEFAULTS },
   photo: { schema: photoSchema, scope: "auction", defaults: PHOTO_DEFAULTS },
+  folder: {
+    schema: folderSchema,
+    scope: "company",
+    defaults: FOLDER_DEFAULTS,
+    readPermission: "library.manage",
+  },
+  savedLot: {
+    schema: savedLotSchema,
+    scope: "company",
+    defaults: SAVED_LOT_DEFAULTS,
+    readPermission: "library.manage",
+  },
+  savedPhoto: {
+    schema: savedPhotoSchema,
+    scope: "company",
+    defaults: SAVED_PHOTO_DEFAULTS,
+    readPermission: "library.manage",
+  },
 } satisfies Record<string, EntityDefinition>;
 
 export type EntityName = keyof typeof ENTITIES;
@@ -39,6 +68,12 @@ export type Row<Name extends EntityName = EntityName> = {
 }[Name];
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];
+
+export function canReadEntity(role: Role, entity: EntityName): boolean {
+  const { readPermission = "company.read" }: EntityDefinition =
+    ENTITIES[entity];
+  return hasPermission(role, readPermission);
+}
 
 /** A row tagged with its entity, as pulled and as stored on a device. */
 export type EntityRecord = { entity: EntityName; row: Row };

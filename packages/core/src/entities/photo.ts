@@ -37,7 +37,9 @@ export const PHOTO_DEFAULTS = {
   uploadState: "pending",
 } satisfies Partial<Photo>;
 
-export function comparePhotos(left: Photo, right: Photo): number {
+type OrderedPhoto = Pick<Photo, "id" | "sortKey" | "capturedAt">;
+
+export function comparePhotos(left: OrderedPhoto, right: OrderedPhoto): number {
   return (
     left.sortKey - right.sortKey ||
     Date.parse(left.capturedAt) - Date.parse(right.capturedAt) ||
@@ -46,7 +48,7 @@ export function comparePhotos(left: Photo, right: Photo): number {
 }
 
 /** Returns the `sortKey` that appends a photo to `lotPhotos`. */
-export function getAppendSortKey(lotPhotos: readonly Photo[]): number {
+export function getAppendSortKey(lotPhotos: readonly OrderedPhoto[]): number {
   return Math.max(0, ...lotPhotos.map(photo => photo.sortKey)) + 1;
 }
 

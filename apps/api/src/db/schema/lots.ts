@@ -24,6 +24,21 @@ import { consigners } from "./consigners";
 
 const MONEY = { precision: 12, scale: 2 };
 
+/** The columns that lots and saved lots share. */
+export const snapshotColumns = {
+  title: text().notNull(),
+  description: text().notNull(),
+  quantity: integer().notNull(),
+  startingBid: numeric(MONEY),
+  estimateLow: numeric(MONEY),
+  estimateHigh: numeric(MONEY),
+  isPricedPerItem: boolean().notNull(),
+  barcode: text(),
+  barcodeType: text().$type<Lot["barcodeType"]>(),
+  condition: text().notNull(),
+  dimensions: text().notNull(),
+};
+
 export const lots = pgTable(
   "lots",
   {
@@ -31,21 +46,11 @@ export const lots = pgTable(
     lotNumber: text().notNull(),
     sortKey: bigint({ mode: "number" }).notNull(),
     renumberedFrom: text(),
-    title: text().notNull(),
-    description: text().notNull(),
-    quantity: integer().notNull(),
-    startingBid: numeric(MONEY),
-    estimateLow: numeric(MONEY),
-    estimateHigh: numeric(MONEY),
+    ...snapshotColumns,
     reserve: numeric(MONEY),
-    isPricedPerItem: boolean().notNull(),
-    barcode: text(),
-    barcodeType: text().$type<Lot["barcodeType"]>(),
     consignerId: uuid().references(() => consigners.id, {
       onDelete: "set null",
     }),
-    condition: text().notNull(),
-    dimensions: text().notNull(),
     location: text().notNull(),
     privateNotes: text().notNull(),
     saleResult: text().$type<Lot["saleResult"]>(),

@@ -17,6 +17,18 @@ import { auctionRowColumns } from "./auctions";
 import { isoTimestamp } from "./columns";
 import { lots } from "./lots";
 
+/** The columns that photos and saved photos share. */
+export const photoContentColumns = {
+  sortKey: doublePrecision().notNull(),
+  storageKey: uuid(),
+  width: integer().notNull(),
+  height: integer().notNull(),
+  rotation: integer().$type<Rotation>().notNull(),
+  crop: jsonb().$type<Crop>(),
+  uploadState: text().$type<Photo["uploadState"]>().notNull(),
+  capturedAt: isoTimestamp().notNull(),
+};
+
 export const photos = pgTable(
   "photos",
   {
@@ -24,15 +36,8 @@ export const photos = pgTable(
     lotId: uuid()
       .notNull()
       .references(() => lots.id, { onDelete: "cascade" }),
-    sortKey: doublePrecision().notNull(),
+    ...photoContentColumns,
     position: integer().notNull(),
-    storageKey: uuid(),
-    width: integer().notNull(),
-    height: integer().notNull(),
-    rotation: integer().$type<Rotation>().notNull(),
-    crop: jsonb().$type<Crop>(),
-    uploadState: text().$type<Photo["uploadState"]>().notNull(),
-    capturedAt: isoTimestamp().notNull(),
   },
   table => [
     index("photos_pull_index").on(table.auctionId, table.version),

@@ -11,7 +11,7 @@ import { getWritableAuction } from "@/api/domains/auctions/writable-auction";
 import { chooseLotNumber, claimLotNumber } from "./numbering";
 import { getWritableLot } from "./queries";
 
-function assertValidEstimate(lot: Partial<Lot>): void {
+export function assertValidEstimate(lot: Partial<Lot>): void {
   const estimateError = getEstimateError(lot);
   if (estimateError) throw createApiError("BAD_REQUEST", estimateError);
 }

@@ -12,20 +12,55 @@ import { lots } from "@/api/db/schema/lots";
 
 type NumberRequest = { lotNumber?: string; fallbackLotNumber?: number };
 
+async function listLotNumbersFrom(
+  writer: CompanyWriter,
+  auctionId: string,
+  start: number,
+): Promise<string[]> {
+  const laterLots = await writer.listRows(
+    "lot",
+    and(eq(lots.auctionId, auctionId), gte(lots.sortKey, start)),
+  );
+  return laterLots.map(lot => lot.lotNumber);
+}
+
 async function findNextLotNumber(
   writer: CompanyWriter,
   auction: StoredRow<"auction">,
   minimum = 1,
 ): Promise<string> {
   const start = Math.max(auction.nextLotNumber, minimum);
-  const laterLots = await writer.listRows(
-    "lot",
-    and(eq(lots.auctionId, auction.id), gte(lots.sortKey, start)),
-  );
   return findFreeLotNumber(
     start,
-    laterLots.map(lot => lot.lotNumber),
+    await listLotNumbersFrom(writer, auction.id, start),
   );
+}
+
+/** Gives each of `newLots` the auction's next free number, and advances its sequence. */
+export async function assignNextLotNumbers<NewLot>(
+  writer: CompanyWriter,
+  auction: StoredRow<"auction">,
+  newLots: NewLot[],
+): Promise<(NewLot & Pick<Lot, "lotNumber" | "sortKey">)[]> {
+  let { nextLotNumber } = auction;
+  const usedNumbers = await listLotNumbersFrom(
+    writer,
+    auction.id,
+    nextLotNumber,
+  );
+  const numberedLots = [];
+  for (const newLot of newLots) {
+    const lotNumber = findFreeLotNumber(nextLotNumber, usedNumbers);
+    usedNumbers.push(lotNumber);
+    nextLotNumber = advanceNextLotNumber(nextLotNumber, lotNumber);
+    numberedLots.push({
+      ...newLot,
+      lotNumber,
+      sortKey: getLotSortKey(lotNumber),
+    });
+  }
+  await writer.updateRow("auction", auction, { nextLotNumber });
+  return numberedLots;
 }
 
 /**

@@ -3,11 +3,13 @@ import { and, eq, gt, type SQL } from "drizzle-orm";
 import type { ApiInputs, ApiOutputs } from "@lotwright/core/contract";
 import {
   COMPANY_SCOPE,
+  canReadEntity,
   ENTITIES,
   ENTITY_NAMES,
   type EntityName,
   type EntityRecord,
 } from "@lotwright/core/entities";
+import type { Role } from "@lotwright/core/permissions";
 import { CompanyReader } from "@/api/db/company-reader";
 import type { Database } from "@/api/db/connection";
 import { getEntityTable } from "@/api/db/entity-tables";
@@ -38,6 +40,7 @@ function buildScopeFilter(entity: EntityName, scope: string): SQL | undefined {
 /** Lists up to PAGE_SIZE + 1 records of each entity, in version order. */
 async function listChangedRecords(
   { database, companyId }: CompanyReader,
+  role: Role,
   scope: string,
   afterVersion: number,
 ): Promise<EntityRecord[]> {
@@ -45,7 +48,7 @@ async function listChangedRecords(
   const records: EntityRecord[] = [];
 
   for (const entity of ENTITY_NAMES.filter(
-    name => ENTITIES[name].scope === scopeKind,
+    name => ENTITIES[name].scope === scopeKind && canReadEntity(role, name),
   )) {
     const table = getEntityTable(entity);
     const rows = await database
@@ -85,6 +88,7 @@ export function pullChanges(
       const afterVersion = parseCursor(cursor, cursorPrefix, versionCounter);
       const changedRecords = await listChangedRecords(
         reader,
+        actor.role,
         scope,
         afterVersion ?? 0,
       );

@@ -15,6 +15,7 @@ import { AuctionTextDialog } from "./auction-text-dialog";
 export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
   const navigation = useNavigation();
   const canEdit = useWritePermission("auction.edit", auction.id);
+  const canUseLibrary = useWritePermission("library.manage", auction.id);
   const canManage = usePermission("auction.manage");
   const [openDialog, setOpenDialog] = useState<"details" | "ai" | "text">();
   const closeDialog = (): void => setOpenDialog(undefined);
@@ -41,6 +42,12 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
       <Menu
         label="Auction actions"
         actions={[
+          canUseLibrary && {
+            icon: "bookmark",
+            label: "Add from library",
+            onPress: () =>
+              navigation.navigate("AddFromLibrary", { auctionId: auction.id }),
+          },
           canEdit && {
             icon: "pencil",
             label: "Edit auction",

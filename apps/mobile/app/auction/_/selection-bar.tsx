@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { ActionBar } from "@/components/layout/screen";
+import { SaveLotsDialog } from "@/components/library/save-lots-dialog";
 import { Button } from "@/components/ui/button";
 import { type Action, Menu } from "@/components/ui/menu";
 import { deleteLots } from "@/lib/catalog/bulk-lot-actions";
@@ -18,7 +19,7 @@ import { useDescribeLots } from "./use-describe-lots";
 const BUTTON_COUNTS: Record<Layout, number> = {
   phone: 2,
   tablet: 3,
-  desktop: 5,
+  desktop: 6,
 };
 
 /** Actions on the selected lots that the list currently shows. */
@@ -33,6 +34,7 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
     ),
   );
   const [editedField, setEditedField] = useState<BulkField>();
+  const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
   const { describeLots } = useDescribeLots(auctionId, () =>
     endSelection(auctionId),
   );
@@ -55,6 +57,11 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
       icon: "map-pin",
       label: "Set location",
       onPress: () => setEditedField("location"),
+    },
+    {
+      icon: "bookmark",
+      label: "Save to library",
+      onPress: () => setIsSaveDialogOpen(true),
     },
     {
       icon: "trash-2",
@@ -86,6 +93,14 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
           lots={lots}
           field={editedField}
           onClose={() => setEditedField(undefined)}
+        />
+      )}
+      {isSaveDialogOpen && (
+        <SaveLotsDialog
+          canOverwrite
+          lots={lots}
+          onSaved={() => endSelection(auctionId)}
+          onClose={() => setIsSaveDialogOpen(false)}
         />
       )}
     </ActionBar>
