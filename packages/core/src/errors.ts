@@ -23,9 +23,9 @@ const ERROR_DEFINITIONS = {
     message: "Something went wrong on the server",
   },
   NOT_CONFIGURED: { status: 501, message: "This is not set up on your server" },
-  TRANSCRIPTION_FAILED: {
+  MODEL_FAILED: {
     status: 502,
-    message: "Voice is not working on your server right now",
+    message: "The AI is not working on your server right now",
   },
   SERVICE_UNAVAILABLE: {
     status: 503,

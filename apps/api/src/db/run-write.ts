@@ -1,7 +1,6 @@
 import { and, eq } from "drizzle-orm";
 
 import { createApiError } from "@lotwright/core/errors";
-import { scheduleAutoDescribe } from "@/api/domains/describing/auto-describe-job";
 import { publishEvent } from "@/api/realtime/event-bus";
 
 import { refreshAuctionSummaries } from "./auction-summary";
@@ -41,7 +40,7 @@ export function runWrite<Result>(
     if (writer.writes.length === 0) return result;
 
     await refreshAuctionSummaries(writer);
-    await scheduleAutoDescribe(writer);
+
     await transaction
       .update(companies)
       .set({ versionCounter: writer.versionCounter })

@@ -62,7 +62,7 @@ function summarizeRows(batch) {
 
 async function startBatchWithFailedClip() {
   const { postMultipart, startBatch } = createDevice();
-  postMultipart.mockRejectedValueOnce(createApiError("TRANSCRIPTION_FAILED"));
+  postMultipart.mockRejectedValueOnce(createApiError("MODEL_FAILED"));
   const batch = await startBatch();
   await recordTwoClips(batch);
   await expect.poll(() => batch.store.getState().queue[0].error).toBeDefined();

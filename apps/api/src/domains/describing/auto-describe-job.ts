@@ -32,24 +32,15 @@ function enqueueAutoDescribe(
   });
 }
 
-/** Enqueues the job for each auction with the switch on that `writer` added photos to. */
+/** Call after adding a photo. Enqueues the job if the auction has the switch on. */
 export async function scheduleAutoDescribe(
   writer: CompanyWriter,
+  auctionId: string,
 ): Promise<void> {
   const { database, companyId } = writer;
-  const auctionIds = writer.writes
-    .filter(write => write.entity === "photo" && write.fields === null)
-    .flatMap(write => write.scopes);
-
-  for (const auctionId of new Set(auctionIds)) {
-    const auction = await writer.findRow("auction", auctionId);
-    if (auction?.isAutoDescribeEnabled)
-      await enqueueAutoDescribe(
-        database,
-        { companyId, auctionId },
-        DEBOUNCE_MS,
-      );
-  }
+  const auction = await writer.findRow("auction", auctionId);
+  if (auction?.isAutoDescribeEnabled)
+    await enqueueAutoDescribe(database, { companyId, auctionId }, DEBOUNCE_MS);
 }
 
 function getAddedVersion(photo: StoredRow<"photo">): number {

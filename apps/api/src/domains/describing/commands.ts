@@ -12,7 +12,7 @@ import { descriptionRequests } from "@/api/db/schema/description-requests";
 import { photos } from "@/api/db/schema/photos";
 import { getWritableAuction } from "@/api/domains/auctions/writable-auction";
 import { getWritableLot, listAuctionLots } from "@/api/domains/lots/queries";
-import { listLotPhotos } from "@/api/domains/photos/commands";
+import { listLotPhotos } from "@/api/domains/photos/queries";
 
 import { getTextSnapshot } from "./answer";
 import { enqueueAuctionSlots } from "./describe-lots-job";

@@ -3,7 +3,7 @@ import { type Lot, MAX_TITLE_LENGTH } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
 import type { CompanyReader } from "@/api/db/company-reader";
 import { listAuctionLots } from "@/api/domains/lots/queries";
-import { listLotPhotos } from "@/api/domains/photos/commands";
+import { listLotPhotos } from "@/api/domains/photos/queries";
 import { readRendition } from "@/api/images/image-store";
 import type { MediaStore } from "@/api/services/media/media-store";
 import {

@@ -34,7 +34,7 @@ async function generatePreview(
   } catch (error) {
     if (!(error instanceof VisionError)) throw error;
     context.logger.warn({ err: error }, "Generating a preview failed");
-    throw createApiError("TRANSCRIPTION_FAILED", error.message);
+    throw createApiError("MODEL_FAILED", error.message);
   }
 }
 

@@ -1,30 +1,20 @@
-import { eq } from "drizzle-orm";
-
 import type { ApiInputs, ApiOutputs } from "@lotwright/core/contract";
 import {
-  comparePhotos,
   formatPhotoLimitMessage,
   getAppendSortKey,
   MAX_PHOTOS_PER_LOT,
   type Photo,
 } from "@lotwright/core/entities/photo";
 import { createApiError } from "@lotwright/core/errors";
-import type { CompanyReader } from "@/api/db/company-reader";
 import type { CompanyWriter, RowPatch } from "@/api/db/company-writer";
 import { listConflicts } from "@/api/db/conflicts";
 import type { StoredRow } from "@/api/db/entity-tables";
-import { photos } from "@/api/db/schema/photos";
+import { scheduleAutoDescribe } from "@/api/domains/describing/auto-describe-job";
 import { getWritableLot } from "@/api/domains/lots/queries";
 
-type StoredPhoto = StoredRow<"photo">;
+import { listLotPhotos } from "./queries";
 
-export async function listLotPhotos(
-  reader: CompanyReader,
-  lotId: string,
-): Promise<StoredPhoto[]> {
-  const lotPhotos = await reader.listRows("photo", eq(photos.lotId, lotId));
-  return lotPhotos.sort(comparePhotos);
-}
+type StoredPhoto = StoredRow<"photo">;
 
 /** Rewrites the lot's positions as 1..n in `sortKey` order. */
 async function renumberPositions(
@@ -85,6 +75,7 @@ export async function createPhoto(
     ...values,
   });
   await renumberPositions(writer, photo.lotId);
+  await scheduleAutoDescribe(writer, photo.auctionId);
   return writer.getRow("photo", photo.id);
 }
 

@@ -5,10 +5,10 @@ import { memberProcedures } from "@/api/procedures";
 import {
   createPhoto,
   deletePhoto,
-  listLotPhotos,
   restorePhoto,
   updatePhoto,
 } from "./commands";
+import { listLotPhotos } from "./queries";
 import { uploadPhoto } from "./upload";
 
 const procedures = memberProcedures.photo;

@@ -87,7 +87,7 @@ test("reports an endpoint failure as 502", async () => {
   handleForm.mockReturnValue(new Response("", { status: 500 }));
   await expect(transcribeFile()).rejects.toMatchObject({
     status: 502,
-    code: "TRANSCRIPTION_FAILED",
+    code: "MODEL_FAILED",
   });
 });
 

@@ -28,6 +28,9 @@ export async function transcribeWav(
     return cleanTranscript(await speech.transcribeAudio(result.audio));
   } catch (error) {
     logger.error({ err: error }, "Transcription failed");
-    throw createApiError("TRANSCRIPTION_FAILED");
+    throw createApiError(
+      "MODEL_FAILED",
+      "Voice is not working on your server right now",
+    );
   }
 }
