@@ -4,6 +4,7 @@ import { createColleague } from "@lotwright/dev/testing/test-users";
 import {
   chooseFiles,
   chooseMenuItem,
+  countUploadedPhotos,
   getButton,
   getField,
   getVisibleText,
@@ -14,16 +15,6 @@ import { expect, test } from "./support/fixtures";
 async function takePhotos(page, count) {
   for (let index = 0; index < count; index += 1)
     await pressButton(page, "Take photo");
-}
-
-/** Maps each lot number to its count of uploaded photos. */
-async function countUploadedPhotos({ api }, auctionId) {
-  const counts = {};
-  for (const lot of (await api.lot.list({ id: auctionId })).items) {
-    const { items } = await api.photo.list({ id: lot.id });
-    counts[lot.lotNumber] = items.filter(photo => photo.storageKey).length;
-  }
-  return counts;
 }
 
 async function openEmptyAuctionCamera(admin, openDevice, contextOptions) {

@@ -1,7 +1,10 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push("wasm");
+
+module.exports = withNativeWind(config, {
   input: "./styles/global.css",
   configPath: "./tailwind.config.ts",
   inlineRem: 16,

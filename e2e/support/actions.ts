@@ -41,3 +41,13 @@ export async function readDownload(page, startDownload) {
   ]);
   return readFile(await download.path());
 }
+
+/** Maps each lot number to its count of uploaded photos. */
+export async function countUploadedPhotos({ api }, auctionId) {
+  const counts = {};
+  for (const lot of (await api.lot.list({ id: auctionId })).items) {
+    const { items } = await api.photo.list({ id: lot.id });
+    counts[lot.lotNumber] = items.filter(photo => photo.storageKey).length;
+  }
+  return counts;
+}

@@ -219,6 +219,7 @@ CREATE TABLE "photos" (
 	"upload_state" text NOT NULL,
 	"captured_at" timestamp with time zone NOT NULL,
 	"position" integer NOT NULL,
+	"fingerprint" text,
 	CONSTRAINT "photos_rotation_check" CHECK ("photos"."rotation" in (0, 90, 180, 270))
 );
 --> statement-breakpoint

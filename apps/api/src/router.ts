@@ -11,6 +11,7 @@ import {
   savedPhotoRouter,
 } from "./domains/library/router";
 import { lotRouter } from "./domains/lots/router";
+import { markerRouter } from "./domains/markers/router";
 import { photoRouter } from "./domains/photos/router";
 import { speechRouter } from "./domains/speech/router";
 import { syncRouter } from "./domains/sync/router";
@@ -29,6 +30,7 @@ export const router = publicProcedures.router({
   export: exportRouter,
   folder: folderRouter,
   lot: lotRouter,
+  marker: markerRouter,
   photo: photoRouter,
   savedLot: savedLotRouter,
   savedPhoto: savedPhotoRouter,

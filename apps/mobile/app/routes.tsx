@@ -8,6 +8,7 @@ import { FloatingTabs } from "./_/floating-tabs";
 import { Shell } from "./_/shell";
 import { AuctionScreen } from "./auction";
 import { AuctionsScreen } from "./auctions";
+import { BulkUploadScreen } from "./bulk-upload";
 import { CameraScreen } from "./camera";
 import { ExportScreen } from "./export";
 import { AddFromLibraryScreen, LibraryScreen } from "./library";
@@ -52,6 +53,10 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         Auction: { screen: AuctionScreen, linking: "auction/:auctionId" },
+        BulkUpload: {
+          screen: BulkUploadScreen,
+          linking: "auction/:auctionId/upload",
+        },
         Camera: { screen: CameraScreen, linking: "auction/:auctionId/camera" },
         Export: { screen: ExportScreen, linking: "auction/:auctionId/export" },
         Lot: { screen: LotScreen, linking: "auction/:auctionId/lot/:lotId" },

@@ -35,11 +35,15 @@ export function getLotSortKey(lotNumber: string): number {
 
 const naturalCollator = new Intl.Collator("en", { numeric: true });
 
+/** Compares runs of digits by value: "a2" before "a10". */
+export function compareNaturally(left: string, right: string): number {
+  return naturalCollator.compare(left, right);
+}
+
 /** Orders naturally: 2, 10, 12A, 12B, 13. */
 export function compareLotNumbers(left: string, right: string): number {
   return (
-    getLotSortKey(left) - getLotSortKey(right) ||
-    naturalCollator.compare(left, right)
+    getLotSortKey(left) - getLotSortKey(right) || compareNaturally(left, right)
   );
 }
 

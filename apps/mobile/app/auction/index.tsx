@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AuctionGate } from "@/components/auctions/auction-gate";
+import { PhotoDropZone } from "@/components/bulk-upload/photo-drop-zone";
 import { ActionBar, Screen } from "@/components/layout/screen";
 import { useLotListState } from "@/lib/catalog/lot-list-store";
 import { useLayout } from "@/lib/theme/use-layout";
@@ -47,6 +48,9 @@ export function AuctionScreen({
               <NewLotButton auctionId={auctionId} />
               <CameraButton auctionId={auctionId} />
             </ActionBar>
+          )}
+          {auction.status !== "merged" && (
+            <PhotoDropZone auctionId={auctionId} />
           )}
         </Screen>
       )}

@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 
+import type { Barcode, BarcodeFormat } from "@/lib/barcodes/barcode";
 import type { LocalPhoto } from "@/lib/device/local-photo";
 
 /** "absent": there is no camera, or the page is not served over HTTPS. */
@@ -18,10 +19,17 @@ export type CameraSettings = {
   zoom: number;
 };
 
+export type BarcodeScanning = {
+  formats: BarcodeFormat[];
+  /** Called repeatedly while a code is in view. Phones report one code per call. */
+  onBarcodes: (barcodes: Barcode[]) => void;
+};
+
 export type ViewfinderHandle = { takePhoto(): Promise<LocalPhoto> };
 
 export type ViewfinderProps = CameraSettings & {
   ref?: Ref<ViewfinderHandle>;
+  barcodeScanning?: BarcodeScanning;
   /** Must keep its identity between renders. */
   onStateChange: (state: CameraState) => void;
 };

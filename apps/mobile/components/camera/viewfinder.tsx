@@ -1,4 +1,8 @@
-import { CameraView, useCameraPermissions } from "expo-camera";
+import {
+  type BarcodeScanningResult,
+  CameraView,
+  useCameraPermissions,
+} from "expo-camera";
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from "react";
 import { AppState, StyleSheet } from "react-native";
 
@@ -16,6 +20,7 @@ export function Viewfinder({
   facing,
   isFlashOn,
   zoom,
+  barcodeScanning,
   onStateChange,
 }: ViewfinderProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
@@ -47,6 +52,11 @@ export function Viewfinder({
       }),
   }));
 
+  function reportBarcode({ type, data }: BarcodeScanningResult): void {
+    const format = barcodeScanning?.formats.find(name => name === type);
+    if (format) barcodeScanning?.onBarcodes([{ format, text: data }]);
+  }
+
   if (!permission?.granted) return null;
   return (
     <CameraView
@@ -55,6 +65,8 @@ export function Viewfinder({
       flash={isFlashOn ? "on" : "off"}
       zoom={zoom}
       ratio="4:3"
+      barcodeScannerSettings={{ barcodeTypes: barcodeScanning?.formats ?? [] }}
+      onBarcodeScanned={barcodeScanning && reportBarcode}
       onCameraReady={() =>
         onStateChange({ status: "ready", hasFlash: true, hasZoom: true })
       }

@@ -10,6 +10,7 @@ import {
 
 import type { LocalPhoto } from "@/lib/device/local-photo";
 
+import { useVideoBarcodes } from "./use-video-barcodes.web";
 import type { ViewfinderProps } from "./viewfinder-props";
 
 const JPEG_QUALITY = 0.92;
@@ -44,10 +45,12 @@ export function Viewfinder({
   facing,
   isFlashOn,
   zoom,
+  barcodeScanning,
   onStateChange,
 }: ViewfinderProps): ReactNode {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [activeTrack, setActiveTrack] = useState<MediaStreamTrack>();
+  useVideoBarcodes(videoRef, barcodeScanning);
 
   useEffect(() => {
     let isCanceled = false;

@@ -21,7 +21,13 @@ type PhotoEntity = "photo" | "savedPhoto";
  */
 export function addPhoto(
   lot: Pick<Lot, "id" | "auctionId" | "lotNumber">,
-  { uri, width, height, capturedAt = new Date().toISOString() }: LocalPhoto,
+  {
+    uri,
+    width,
+    height,
+    fingerprint,
+    capturedAt = new Date().toISOString(),
+  }: LocalPhoto,
 ): Promise<string> {
   const { replica, mutations } = getEngine();
   const lotPhotos = replica.listRows("photo", "lotId", lot.id);
@@ -37,6 +43,7 @@ export function addPhoto(
       width,
       height,
       capturedAt,
+      fingerprint,
     },
     lot.auctionId,
     refusalReason,

@@ -4,4 +4,5 @@ export type LocalPhoto = {
   width: number;
   height: number;
   capturedAt?: string;
+  fingerprint?: string;
 };

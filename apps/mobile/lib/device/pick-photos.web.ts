@@ -1,14 +1,30 @@
-import { getDocumentAsync } from "expo-document-picker";
-
+import { wrapBrowserFiles } from "./browser-file.web";
 import type { LocalPhoto } from "./local-photo";
+import type { PickedFile } from "./picked-file";
 
-const ACCEPTED_TYPES = [
-  "image/jpeg",
-  "image/png",
-  "image/webp",
-  ".heic",
-  ".heif",
-];
+const ACCEPTED_TYPES = "image/jpeg,image/png,image/webp,.heic,.heif";
+
+/** Uses a file input, since Expo's pickers reject HEIC or cannot pick a directory. */
+function openFileInput(
+  options: { accept: string } | { webkitdirectory: true },
+): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement("input"), {
+    type: "file",
+    multiple: true,
+    hidden: true,
+    ...options,
+  });
+  return new Promise(resolve => {
+    const resolveFiles = (): void => {
+      resolve(wrapBrowserFiles(Array.from(input.files ?? [])));
+      input.remove();
+    };
+    input.onchange = resolveFiles;
+    input.oncancel = resolveFiles;
+    document.body.append(input);
+    input.click();
+  });
+}
 
 function measurePhoto(uri: string): Promise<LocalPhoto> {
   return new Promise(resolve => {
@@ -21,12 +37,15 @@ function measurePhoto(uri: string): Promise<LocalPhoto> {
   });
 }
 
-/** Uses the document picker, since the image picker rejects HEIC in most browsers. */
 export async function pickPhotos(): Promise<LocalPhoto[]> {
-  const { assets } = await getDocumentAsync({
-    type: ACCEPTED_TYPES,
-    multiple: true,
-    base64: false,
-  });
-  return Promise.all(assets?.map(asset => measurePhoto(asset.uri)) ?? []);
+  const files = await pickPhotoFiles();
+  return Promise.all(files.map(file => measurePhoto(file.getUri())));
+}
+
+export function pickPhotoFiles(): Promise<PickedFile[]> {
+  return openFileInput({ accept: ACCEPTED_TYPES });
+}
+
+export function pickPhotoDirectory(): Promise<PickedFile[]> {
+  return openFileInput({ webkitdirectory: true });
 }

@@ -1,24 +1,35 @@
-import { getRenderPlan, IDENTITY_EDIT } from "@lotwright/core/photo-geometry";
+import type { Size } from "@lotwright/core/photo-geometry";
 
-/** Draws the image at `uri` upright and on white, on a new canvas within `maxEdge`. */
-export async function drawScaledImage(
-  uri: string,
+/** Draws `source` on white, on a new canvas within `maxEdge`. Also runs in workers. */
+export function drawScaledSource(
+  source: CanvasImageSource,
+  size: Size,
   maxEdge: number,
-): Promise<OffscreenCanvasRenderingContext2D> {
-  const response = await fetch(uri);
-  const bitmap = await createImageBitmap(await response.blob());
-  const { width, height } = getRenderPlan(
-    bitmap,
-    IDENTITY_EDIT,
-    maxEdge,
-  ).scaledSize;
-  const context = new OffscreenCanvas(width, height).getContext("2d");
+): OffscreenCanvasRenderingContext2D {
+  const scale = Math.min(1, maxEdge / Math.max(size.width, size.height));
+  const width = Math.max(1, Math.round(size.width * scale));
+  const height = Math.max(1, Math.round(size.height * scale));
+  const context = new OffscreenCanvas(width, height).getContext("2d", {
+    willReadFrequently: true,
+  });
   if (!context) throw new Error("OffscreenCanvas has no 2d context");
 
   context.fillStyle = "white";
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = "high";
-  context.drawImage(bitmap, 0, 0, width, height);
+  context.drawImage(source, 0, 0, width, height);
+  return context;
+}
+
+/** Draws the image at `uri` upright and on white, on a new canvas within `maxEdge`. */
+export async function drawScaledImage(
+  uri: string,
+  maxEdge: number,
+  decodeImage: (file: Blob) => Promise<ImageBitmap> = createImageBitmap,
+): Promise<OffscreenCanvasRenderingContext2D> {
+  const response = await fetch(uri);
+  const bitmap = await decodeImage(await response.blob());
+  const context = drawScaledSource(bitmap, bitmap, maxEdge);
   bitmap.close();
   return context;
 }

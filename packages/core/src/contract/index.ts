@@ -16,6 +16,7 @@ import {
   savedPhotoContract,
 } from "./library";
 import { lotContract } from "./lots";
+import { markerContract } from "./markers";
 import { photoContract } from "./photos";
 import { speechContract } from "./speech";
 import { syncContract } from "./sync";
@@ -34,6 +35,7 @@ export const contract = {
   export: exportContract,
   folder: folderContract,
   lot: lotContract,
+  marker: markerContract,
   photo: photoContract,
   savedLot: savedLotContract,
   savedPhoto: savedPhotoContract,

@@ -7,6 +7,7 @@ import {
   MAX_PHOTO_MEGABYTES,
   mediaRequestSchema,
 } from "../media";
+import { createTextSchema } from "../text";
 import {
   createListSchema,
   createPatchResultSchema,
@@ -23,6 +24,7 @@ export const createPhotoSchema = photoFieldsSchema
     capturedAt: z.iso.datetime({ offset: true }).regex(/^[12]/),
     width: edgeLengthSchema,
     height: edgeLengthSchema,
+    fingerprint: createTextSchema("The fingerprint", 300),
   })
   .partial()
   .extend({ lotId: idSchema });

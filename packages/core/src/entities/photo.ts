@@ -24,6 +24,8 @@ export const photoSchema = syncedRowSchema.extend({
   height: z.int(),
   uploadState: z.enum(["pending", "uploading", "uploaded", "failed"]),
   capturedAt: z.string(),
+  /** Identifies the source file of a bulk upload, so that a repeat is detected. */
+  fingerprint: z.string().nullable(),
 });
 export type Photo = z.infer<typeof photoSchema>;
 
@@ -32,6 +34,7 @@ export const PHOTO_DEFAULTS = {
   rotation: 0,
   crop: null,
   storageKey: null,
+  fingerprint: null,
   width: 0,
   height: 0,
   uploadState: "pending",

@@ -38,6 +38,7 @@ export const photos = pgTable(
       .references(() => lots.id, { onDelete: "cascade" }),
     ...photoContentColumns,
     position: integer().notNull(),
+    fingerprint: text(),
   },
   table => [
     index("photos_pull_index").on(table.auctionId, table.version),

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { AuctionTextButton } from "./auction-text-button";
+import { BulkUploadButton } from "./bulk-upload-button";
 import { DescribeAllButton } from "./describe-all-button";
 import { NewLotButton } from "./new-lot-button";
 import { ToolbarButton } from "./toolbar-button";
@@ -46,6 +47,7 @@ export function AuctionToolbar({
     <View className="flex-row gap-2 tablet:flex-wrap">
       {!isPhone && <DescribeAllButton auctionId={auctionId} />}
       {!isPhone && <CameraButton auctionId={auctionId} />}
+      <BulkUploadButton auctionId={auctionId} />
       <PhotosButton auctionId={auctionId} />
       <VoiceBatchButton auctionId={auctionId} />
       {isPhone && <DescribeAllButton auctionId={auctionId} />}

@@ -16,7 +16,7 @@ import { useReplica, useRow, useRows } from "@/lib/sync/hooks";
 
 import { useDescribeLots } from "./use-describe-lots";
 
-function formatRemainingTime(remainingMs: number | null): string {
+export function formatRemainingTime(remainingMs: number | null): string {
   if (remainingMs === null) return "starting";
   return remainingMs < 60_000
     ? "under 1 min"

@@ -15,6 +15,7 @@ import { BatchProgress } from "./batch-progress";
 import { LotFilterBar } from "./lot-filter-bar";
 import { LotList } from "./lot-list";
 import { SelectionHeader } from "./selection-header";
+import { UploadProgress } from "./upload-progress";
 
 type LotBrowserProps = { auctionId: string; activeLotId?: string };
 
@@ -49,6 +50,7 @@ export function LotBrowser({
   return (
     <View className="flex-1 gap-1.5">
       <LotFilterBar auctionId={auctionId} />
+      <UploadProgress auctionId={auctionId} />
       <BatchProgress auctionId={auctionId} />
       <Card className="flex-1 rounded-b-none border-b-0 tablet:rounded-b-2xl tablet:border-b">
         {selectedIds && (

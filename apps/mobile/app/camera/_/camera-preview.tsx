@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { CameraUnavailable } from "@/components/camera/camera-unavailable";
 import { Viewfinder } from "@/components/camera/viewfinder";
 import type {
+  BarcodeScanning,
   CameraSettings,
   CameraState,
   ViewfinderHandle,
@@ -19,6 +20,9 @@ type CameraPreviewProps = {
   cameraState: CameraState;
   onStateChange: (state: CameraState) => void;
   onPickPhotos: () => void;
+  barcodeScanning: BarcodeScanning;
+  /** Extra controls, shown beside flash and zoom. */
+  children: ReactNode;
 };
 
 export function CameraPreview({
@@ -26,6 +30,8 @@ export function CameraPreview({
   cameraState,
   onStateChange,
   onPickPhotos,
+  barcodeScanning,
+  children,
 }: CameraPreviewProps): ReactNode {
   const [facing, setFacing] = useState<CameraSettings["facing"]>("back");
   const [isFlashOn, setIsFlashOn] = useState(false);
@@ -47,6 +53,7 @@ export function CameraPreview({
             facing={facing}
             isFlashOn={isFlashOn}
             zoom={zoom}
+            barcodeScanning={barcodeScanning}
             onStateChange={onStateChange}
           />
         </View>
@@ -63,6 +70,7 @@ export function CameraPreview({
       )}
       {status === "ready" && (
         <View className="absolute bottom-3 flex-row gap-1 self-center rounded-full bg-tint px-1">
+          {children}
           {hasFlash && (
             <IconButton
               icon={isFlashOn ? "zap" : "zap-off"}

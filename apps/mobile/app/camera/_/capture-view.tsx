@@ -18,6 +18,7 @@ import { CameraHeader } from "./camera-header";
 import { CameraPreview } from "./camera-preview";
 import { CaptureSession } from "./capture-session";
 import { RecentShots } from "./recent-shots";
+import { useCameraMarkers } from "./use-camera-markers";
 import { useCaptureTarget } from "./use-capture-target";
 
 export function CaptureView({
@@ -35,7 +36,12 @@ export function CaptureView({
   });
   const [unsavedShotCount, setUnsavedShotCount] = useState(0);
   const [shouldShowOverflow, setShouldShowOverflow] = useState(false);
-  const isCameraReady = cameraState.status === "ready";
+  const { barcodeScanning, isReadingCard, readLotCard } = useCameraMarkers(
+    session,
+    viewfinderRef,
+  );
+  // A shot taken while a card is being read would go to the previous lot.
+  const isCameraReady = cameraState.status === "ready" && !isReadingCard;
   const canAdvance = target.canAdvance || unsavedShotCount > 0;
 
   async function saveShot(
@@ -77,7 +83,15 @@ export function CaptureView({
         cameraState={cameraState}
         onStateChange={setCameraState}
         onPickPhotos={addPickedPhotos}
-      />
+        barcodeScanning={barcodeScanning}
+      >
+        <Button
+          icon="scan-text"
+          label="Lot card"
+          isLoading={isReadingCard}
+          onPress={readLotCard}
+        />
+      </CameraPreview>
       <View className="w-full max-w-lg gap-4 self-center p-4 pb-6">
         <RecentShots photos={target.photos} />
         <View className="flex-row items-center gap-2">

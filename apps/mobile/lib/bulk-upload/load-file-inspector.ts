@@ -1,0 +1,5 @@
+import { inspectFiles } from "./inspect-files";
+
+export async function loadFileInspector(): Promise<typeof inspectFiles> {
+  return inspectFiles;
+}

@@ -1,0 +1,3 @@
+import { servePreviews } from "./serve-previews.web";
+
+servePreviews(createImageBitmap);

@@ -1,0 +1,138 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { groupPhotos } from "./grouping";
+
+/** Groups photos given as `{ name: seconds }`. Each name is also the id. */
+function buildGroups(secondsByName, options) {
+  const photos = Object.entries(secondsByName).map(([name, seconds]) => ({
+    id: name,
+    name,
+    capturedAtMs: seconds === null ? null : seconds * 1000,
+  }));
+  return groupPhotos(photos, {
+    mode: "gap",
+    gapSeconds: 60,
+    detectedMarkers: {},
+    adjustments: {},
+    nextLotNumber: 1,
+    existingPhotoCounts: new Map(),
+    ...options,
+  });
+}
+
+function describeLots(secondsByName, options) {
+  return buildGroups(secondsByName, options).map(
+    ({ lotNumber, photos }) =>
+      `${lotNumber}: ${photos
+        .filter(photo => photo.isIncluded)
+        .map(photo => photo.name)
+        .join(" ")}`,
+  );
+}
+
+const MARKER_OPTIONS = { mode: "markers", detectedMarkers: { card: "7" } };
+
+test("a gap of exactly 60 s does not start a lot", () => {
+  expect(describeLots({ a: 0, b: 60, c: 120.001 })).toEqual(["1: a b", "2: c"]);
+});
+
+test("photos without a time form their own group", () => {
+  expect(describeLots({ a: 0, b: null, c: null })).toEqual(["1: a", "2: b c"]);
+});
+
+test("a marker's lot spans time gaps", () => {
+  expect(describeLots({ a: 0, card: 1, b: 2, c: 500 }, MARKER_OPTIONS)).toEqual(
+    ["1: a", "7: b c"],
+  );
+});
+
+test("a kept marker stays in its lot", () => {
+  const adjustments = { card: { isMarkerKept: true } };
+  expect(
+    describeLots({ card: 0, a: 1 }, { ...MARKER_OPTIONS, adjustments }),
+  ).toEqual(["7: card a"]);
+});
+
+test("an unmarked marker is an ordinary photo", () => {
+  const adjustments = { card: { marker: null } };
+  expect(
+    describeLots({ a: 0, card: 1 }, { ...MARKER_OPTIONS, adjustments }),
+  ).toEqual(["1: a card"]);
+});
+
+test("a manual split survives a detected marker", () => {
+  const adjustments = { b: { startsGroup: true } };
+  expect(
+    describeLots({ card: 0, a: 1, b: 2 }, { ...MARKER_OPTIONS, adjustments }),
+  ).toEqual(["7: a", "8: b"]);
+});
+
+test("an automatic number skips a later marker's number", () => {
+  expect(
+    describeLots(
+      { a: 0, card: 1, b: 2 },
+      { ...MARKER_OPTIONS, nextLotNumber: 7 },
+    ),
+  ).toEqual(["8: a", "7: b"]);
+});
+
+test("filenames decide the lot and the position", () => {
+  expect(
+    describeLots(
+      { "12A (2).jpg": 0, "12-10.jpg": 1, "12_2.jpg": 900 },
+      { mode: "filenames" },
+    ),
+  ).toEqual(["12: 12_2.jpg 12-10.jpg", "12A: 12A (2).jpg"]);
+});
+
+test("removing a photo opens no gap", () => {
+  expect(
+    describeLots(
+      { a: 0, b: 50, c: 100 },
+      { adjustments: { b: { isRemoved: true } } },
+    ),
+  ).toEqual(["1: a c"]);
+});
+
+test("a moved photo goes last in its target lot", () => {
+  expect(
+    describeLots(
+      { a: 0, b: 1, c: 100 },
+      { adjustments: { a: { targetPhotoId: "c" } } },
+    ),
+  ).toEqual(["1: b", "2: c a"]);
+});
+
+test("the photo limit counts an existing lot's photos", () => {
+  const existingPhotoCounts = new Map([["7", 23]]);
+  expect(
+    buildGroups(
+      { card: 0, a: 1, b: 2 },
+      { ...MARKER_OPTIONS, existingPhotoCounts },
+    ),
+  ).toMatchObject([{ isAddition: true, excessCount: 1 }]);
+});
+
+test("no adjustment loses or repeats a photo", () => {
+  const secondsByName = { a: 0, b: 10, c: 100, d: 110, e: null };
+  const names = Object.keys(secondsByName);
+  const name = fc.constantFrom(...names);
+  const adjustment = fc.record(
+    {
+      startsGroup: fc.boolean(),
+      targetPhotoId: name,
+      marker: fc.constantFrom("3", null),
+    },
+    { requiredKeys: [] },
+  );
+  fc.assert(
+    fc.property(fc.dictionary(name, adjustment), adjustments => {
+      const photos = buildGroups(secondsByName, { adjustments }).flatMap(
+        group => group.photos,
+      );
+      expect(photos.map(photo => photo.name).sort()).toEqual(names);
+    }),
+    { seed: 7 },
+  );
+});
