@@ -1,5 +1,6 @@
 import type { Services } from "@/api/services";
 
+import { createConsoleMailService } from "./console-mail-service";
 import {
   addSampleFallback,
   createSampleSpeechService,
@@ -17,6 +18,12 @@ export function addStandIns(
   const services = { ...realServices };
   const standInNotes: string[] = [];
 
+  if (!services.mail) {
+    services.mail = createConsoleMailService();
+    standInNotes.push(
+      "mail is printed here, with its link; set SMTP_URL and MAIL_FROM to send it",
+    );
+  }
   if (!services.vision) {
     services.vision = createSampleVisionService();
     standInNotes.push(

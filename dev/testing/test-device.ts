@@ -10,8 +10,12 @@ import { SyncEngine } from "@/lib/sync/sync-engine";
 import { createMemoryRealtime, type MemoryRealtime } from "./memory-realtime";
 import { createMemoryStorage, type DeviceStorage } from "./memory-storage";
 
-/** With "losingResponses", requests reach the server but their responses are lost. */
-type NetworkState = "online" | "offline" | "losingResponses";
+/**
+ * With "losingResponses", requests reach the server but their responses are
+ * lost. With "repeatingRequests", each request reaches it twice.
+ */
+export type NetworkState =
+  "online" | "offline" | "losingResponses" | "repeatingRequests";
 
 /** The app's real sync engine, on in-memory storage and a controllable network. */
 export class TestDevice {
@@ -19,7 +23,10 @@ export class TestDevice {
   readonly realtime: MemoryRealtime = createMemoryRealtime();
   readonly notices: SyncNotice[] = [];
   engine: SyncEngine;
-  private networkState: NetworkState = "online";
+  /** Called once for each request. */
+  getNetworkState: () => NetworkState = () => "online";
+  private readonly openRequests = new Set<Promise<Response>>();
+  private restartCount = 0;
 
   constructor(
     private readonly serverUrl: string,
@@ -31,12 +38,14 @@ export class TestDevice {
   /** Starts a new engine on the same storage, as after an app restart. */
   async restart(): Promise<void> {
     this.engine.stop();
+    this.restartCount += 1;
+    await Promise.allSettled(this.openRequests);
     this.engine = this.createEngine();
     await this.engine.start();
   }
 
   setNetworkState(networkState: NetworkState): void {
-    this.networkState = networkState;
+    this.getNetworkState = () => networkState;
     this.engine.syncNow();
   }
 
@@ -46,12 +55,19 @@ export class TestDevice {
 
   private createEngine(): SyncEngine {
     const { token, member } = this.session;
+    const { restartCount } = this;
+    const isTerminated = (): boolean => restartCount !== this.restartCount;
     return new SyncEngine(
       {
         ...this.storage,
-        transport: createTransport(this.serverUrl, token, (input, init) =>
-          this.sendRequest(input, init),
-        ),
+        transport: createTransport(this.serverUrl, token, (input, init) => {
+          const request = this.sendRequest(
+            new Request(input, init),
+            isTerminated,
+          );
+          this.openRequests.add(request);
+          return request.finally(() => this.openRequests.delete(request));
+        }),
         realtime: this.realtime,
         tabs: createTabChannel(member.id),
         createId: randomUUID,
@@ -62,13 +78,16 @@ export class TestDevice {
   }
 
   private async sendRequest(
-    input: string | Request,
-    init: RequestInit,
+    request: Request,
+    isTerminated: () => boolean,
   ): Promise<Response> {
-    if (this.networkState === "offline")
+    const networkState = this.getNetworkState();
+    if (networkState === "offline" || isTerminated())
       throw new TypeError("The request was lost");
-    const response = await fetch(input, init);
-    if (this.networkState !== "online")
+    if (networkState === "repeatingRequests")
+      await (await fetch(request.clone())).arrayBuffer();
+    const response = await fetch(request);
+    if (networkState === "losingResponses" || isTerminated())
       throw new TypeError("The response was lost");
     return response;
   }

@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient } from "@lotwright/core/api-client";
 import type { Session } from "@lotwright/core/contract/accounts";
 import type { Role } from "@lotwright/core/permissions";
 import { runWrite } from "@/api/db/run-write";
+import { companies } from "@/api/db/schema/accounts";
 import { registerCompany } from "@/api/domains/accounts/authentication";
 import { createSession } from "@/api/domains/accounts/sessions";
 import type { RunningServer } from "@/api/server";
@@ -64,6 +65,42 @@ export async function createColleague(
       }),
   );
   return attachClient(server, await createSession(database, member));
+}
+
+/** Creates a company with one member for each of `roles`. They have no passwords, which are slow to hash. */
+export async function createTeam(
+  server: RunningServer,
+  roles: Role[],
+): Promise<TestUser[]> {
+  const { database } = server.context;
+  const companyId = randomUUID();
+  await database
+    .insert(companies)
+    .values({
+      id: companyId,
+      name: "Test Auctions",
+      version: 1,
+      versionCounter: 1,
+    });
+  const members = await runWrite(
+    database,
+    { companyId, memberId: null },
+    writer =>
+      writer.insertRows(
+        "member",
+        roles.map((role, index) => ({
+          role,
+          name: `Member ${index}`,
+          email: generateEmail(),
+          status: "active",
+        })),
+      ),
+  );
+  return Promise.all(
+    members.map(async member =>
+      attachClient(server, await createSession(database, member)),
+    ),
+  );
 }
 
 /** Returns the Playwright storage state of a browser that is signed in as `user`. */

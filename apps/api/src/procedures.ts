@@ -1,14 +1,19 @@
 import { hash } from "node:crypto";
 
-import { implement } from "@orpc/server";
+import { implement, type Schema } from "@orpc/server";
 import type { ResponseHeadersPluginContext } from "@orpc/server/plugins";
 
 import { contract } from "@lotwright/core/contract";
-import { createApiError } from "@lotwright/core/errors";
+import { createApiError, isApiError } from "@lotwright/core/errors";
 import { hasPermission, redactResponse } from "@lotwright/core/permissions";
 
 import { CompanyReader } from "./db/company-reader";
-import { makeIdempotent, runWrite, type WriteOperation } from "./db/run-write";
+import {
+  findReceipt,
+  makeIdempotent,
+  runWrite,
+  type WriteOperation,
+} from "./db/run-write";
 import { type Actor, findActorByRequest } from "./domains/accounts/sessions";
 import type { ServerContext } from "./server-context";
 
@@ -51,6 +56,20 @@ function createMemberContext(
   };
 }
 
+/** Returns the stored output if this request's write has already been applied. */
+async function findAppliedOutput(
+  { database, request }: RequestContext,
+  actor: Actor,
+  outputSchema: Schema<unknown, unknown> | undefined,
+): Promise<unknown> {
+  const receiptKey = getReceiptKey(request);
+  const receipt =
+    receiptKey && (await findReceipt(database, actor.memberId, receiptKey));
+  if (!receipt || !outputSchema) return undefined;
+  const validation = await outputSchema["~standard"].validate(receipt.result);
+  return validation.issues ? undefined : validation.value;
+}
+
 export const publicProcedures = implement(contract).$context<RequestContext>();
 
 /**
@@ -62,11 +81,25 @@ export const memberProcedures = publicProcedures.use(
     const actor = await findActorByRequest(context.database, context.request);
     if (!actor) throw createApiError("UNAUTHORIZED");
 
-    const { permission } = procedure["~orpc"].meta;
-    if (permission === "public" || !hasPermission(actor.role, permission))
-      throw createApiError("FORBIDDEN");
-
-    const result = await next({ context: createMemberContext(context, actor) });
-    return { ...result, output: redactResponse(actor.role, result.output) };
+    const { meta, outputSchema } = procedure["~orpc"];
+    const memberContext = createMemberContext(context, actor);
+    try {
+      if (
+        meta.permission === "public" ||
+        !hasPermission(actor.role, meta.permission)
+      )
+        throw createApiError("FORBIDDEN");
+      const result = await next({ context: memberContext });
+      return { ...result, output: redactResponse(actor.role, result.output) };
+    } catch (error) {
+      if (!isApiError(error) || error.code !== "FORBIDDEN") throw error;
+      // A write that was applied before a demotion must not be reported as refused.
+      const output = await findAppliedOutput(context, actor, outputSchema);
+      if (!output) throw error;
+      return {
+        context: memberContext,
+        output: redactResponse(actor.role, output),
+      };
+    }
   },
 );

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 
+import { accountRouter } from "./domains/accounts/account-router";
 import { authRouter, companyRouter } from "./domains/accounts/router";
 import { auctionRouter } from "./domains/auctions/router";
 import { consignerRouter } from "./domains/consigners/router";
@@ -15,6 +16,7 @@ import { markerRouter } from "./domains/markers/router";
 import { photoRouter } from "./domains/photos/router";
 import { speechRouter } from "./domains/speech/router";
 import { syncRouter } from "./domains/sync/router";
+import { teamRouter } from "./domains/team/router";
 import { publicProcedures } from "./procedures";
 
 export const router = publicProcedures.router({
@@ -22,6 +24,7 @@ export const router = publicProcedures.router({
     await context.database.execute(sql`select 1`);
     return { status: "ok" };
   }),
+  account: accountRouter,
   auction: auctionRouter,
   auth: authRouter,
   company: companyRouter,
@@ -36,4 +39,5 @@ export const router = publicProcedures.router({
   savedPhoto: savedPhotoRouter,
   speech: speechRouter,
   sync: syncRouter,
+  team: teamRouter,
 });

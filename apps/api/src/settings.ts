@@ -28,6 +28,13 @@ const settingsSchema = z
       .enum(["debug", "info", "warn", "error", "silent"])
       .default("info"),
     MEDIA_DIR: z.string().default(".data/media"),
+    SMTP_URL: z
+      .url({
+        protocol: /^smtps?$/,
+        error: "Expected a URL such as smtps://USER:PASSWORD@HOST:465",
+      })
+      .optional(),
+    MAIL_FROM: z.string().optional(),
     SPEECH_MODEL: z.string().optional(),
     SPEECH_CACHE_DIR: z.string().default(".data/models"),
     SPEECH_DOWNLOAD_URL: httpUrlSchema.default(
@@ -51,6 +58,11 @@ const settingsSchema = z
       S3_SETTING_NAMES.every(name => settings[name]) ||
       S3_SETTING_NAMES.every(name => !settings[name]),
     `Set all of ${S3_SETTING_NAMES.join(", ")}, or none`,
+  )
+  .refine(
+    settings =>
+      !settings.SMTP_URL || (settings.MAIL_FROM && settings.PUBLIC_URL),
+    "MAIL_FROM and PUBLIC_URL are required when SMTP_URL is set",
   )
   .refine(settings => !settings.VISION_URL || settings.VISION_MODEL, {
     path: ["VISION_MODEL"],

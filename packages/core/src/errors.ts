@@ -13,6 +13,10 @@ const ERROR_DEFINITIONS = {
     status: 409,
     message: "This auction was merged and is read-only",
   },
+  LINK_INVALID: {
+    status: 410,
+    message: "This link is not valid. Check that you copied all of it.",
+  },
   PAYLOAD_TOO_LARGE: { status: 413, message: "That is too large to send" },
   TOO_MANY_REQUESTS: {
     status: 429,

@@ -9,6 +9,12 @@ export const ROLE_LABELS: Record<Role, string> = {
   photographer: "Photographer",
 };
 
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  admin: "Manages the team, auctions and imports, and does all other work.",
+  cataloger: "Writes and approves lots, uses AI and the library, and exports.",
+  photographer: "Takes and edits photos, and creates lots by number.",
+};
+
 const ALL_ROLES: Role[] = roleSchema.options;
 const CATALOG_ROLES: Role[] = ["admin", "cataloger"];
 const ADMIN_ROLES: Role[] = ["admin"];

@@ -57,6 +57,18 @@ export function runWrite<Result>(
 // Keeps the event under NOTIFY's payload limit of 8,000 bytes.
 const MAX_NOTIFIED_SCOPES = 100;
 
+export async function findReceipt(
+  database: Database,
+  memberId: string,
+  key: string,
+): Promise<{ result: unknown } | undefined> {
+  const [receipt] = await database
+    .select()
+    .from(receipts)
+    .where(and(eq(receipts.memberId, memberId), eq(receipts.key, key)));
+  return receipt;
+}
+
 /** Wraps `operation` so that a repeat of `key` returns the first result. */
 export function makeIdempotent<Result>(
   memberId: string,
@@ -64,10 +76,7 @@ export function makeIdempotent<Result>(
   operation: WriteOperation<Result>,
 ): WriteOperation<Result> {
   return async writer => {
-    const [receipt] = await writer.database
-      .select()
-      .from(receipts)
-      .where(and(eq(receipts.memberId, memberId), eq(receipts.key, key)));
+    const receipt = await findReceipt(writer.database, memberId, key);
     if (receipt) return receipt.result as Result;
 
     const result = await operation(writer);

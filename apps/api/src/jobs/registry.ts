@@ -1,13 +1,19 @@
+import { deleteCompanyMediaJob } from "@/api/domains/accounts/delete-company";
+import { sendResetLinkJob } from "@/api/domains/accounts/password-reset";
 import { autoDescribeJob } from "@/api/domains/describing/auto-describe-job";
 import { describeLotsJob } from "@/api/domains/describing/describe-lots-job";
 import { attachUploadsJob } from "@/api/domains/library/attach-uploads-job";
 import { pruneRecordsJob } from "@/api/domains/sync/prune-records-job";
+import { sendInviteJob } from "@/api/domains/team/send-invite-job";
 
 import type { Job } from "./job";
 
 export const JOBS: Job<never>[] = [
   attachUploadsJob,
   autoDescribeJob,
+  deleteCompanyMediaJob,
   describeLotsJob,
   pruneRecordsJob,
+  sendInviteJob,
+  sendResetLinkJob,
 ];

@@ -3,21 +3,31 @@ import { EventEmitter } from "node:events";
 import { sql } from "drizzle-orm";
 import type { Logger } from "pino";
 
-import type { ServerEvent } from "@lotwright/core/realtime";
+import type { BroadcastEvent } from "@lotwright/core/realtime";
 import type { Database } from "@/api/db/connection";
 import { openPersistentClient } from "@/api/db/persistent-client";
 
 const CHANNEL = "company_events";
 
-type Notification = { companyId: string; event: ServerEvent };
+/** A frame for devices, or an instruction to the company's socket sessions. */
+export type BusEvent =
+  | BroadcastEvent
+  | { type: "sessions.revoked" }
+  | { type: "presence.requested" }
+  | { type: "overwrite.recorded"; memberId: string };
+
+type Notification = { companyId: string; event: BusEvent };
+
+/** Notifications are lost while the bus is disconnected. These make up for them. */
+const RECONNECT_EVENTS: BusEvent[] = [
+  { type: "sessions.revoked" },
+  { type: "entity.changed", scopes: null },
+];
 
 /** Delivers the events that any server process publishes. */
 export type EventBus = {
   /** Returns the function that unsubscribes. */
-  subscribe(
-    companyId: string,
-    listener: (event: ServerEvent) => void,
-  ): () => void;
+  subscribe(companyId: string, listener: (event: BusEvent) => void): () => void;
   close(): Promise<void>;
 };
 
@@ -25,7 +35,7 @@ export type EventBus = {
 export async function publishEvent(
   database: Database,
   companyId: string,
-  event: ServerEvent,
+  event: BusEvent,
 ): Promise<void> {
   const notification: Notification = { companyId, event };
   await database.execute(
@@ -49,10 +59,9 @@ export async function openEventBus(
       });
       await client.query(`listen ${CHANNEL}`);
 
-      // Notifications are lost while disconnected, so every device must pull.
-      const pullHint: ServerEvent = { type: "entity.changed", scopes: null };
-      for (const companyId of emitter.eventNames())
-        emitter.emit(companyId, pullHint);
+      for (const companyId of emitter.eventNames()) {
+        for (const event of RECONNECT_EVENTS) emitter.emit(companyId, event);
+      }
     },
   );
 

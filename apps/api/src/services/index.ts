@@ -2,6 +2,8 @@ import { type Logger, pino } from "pino";
 
 import type { Settings } from "@/api/settings";
 
+import type { MailService } from "./mail/mail-service";
+import { createSmtpMailService } from "./mail/smtp-mail-service";
 import { createDiskMediaStore } from "./media/disk-media-store";
 import type { MediaStore } from "./media/media-store";
 import { createS3MediaStore } from "./media/s3-media-store";
@@ -14,6 +16,7 @@ import type { VisionService } from "./vision/vision-service";
 export type Services = {
   settings: Settings;
   logger: Logger;
+  mail: MailService | null;
   media: MediaStore;
   speech: SpeechService;
   vision: VisionService | null;
@@ -25,6 +28,10 @@ export function createServices(settings: Settings): Services {
   return {
     settings,
     logger,
+    mail:
+      settings.SMTP_URL && settings.MAIL_FROM
+        ? createSmtpMailService(settings.SMTP_URL, settings.MAIL_FROM)
+        : null,
     media: settings.S3_BUCKET
       ? createS3MediaStore(settings)
       : createDiskMediaStore(settings.MEDIA_DIR),

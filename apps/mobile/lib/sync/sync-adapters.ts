@@ -1,7 +1,7 @@
 import type { ApiClient } from "@lotwright/core/api-client";
 import type { Conflict } from "@lotwright/core/contract/base";
 import type { EntityRecord } from "@lotwright/core/entities";
-import type { ServerEvent } from "@lotwright/core/realtime";
+import type { ClientEvent, ServerEvent } from "@lotwright/core/realtime";
 
 import type { PendingChange, Refusal } from "./pending-change";
 import type { ReplicaUpdate } from "./replica";
@@ -54,6 +54,8 @@ export type RealtimeChannel = {
   subscribe(listener: (event: RealtimeEvent) => void): () => void;
   /** Skips the backoff delay if the channel is waiting to reconnect. */
   reconnectNow(): void;
+  /** Drops `event` while disconnected. */
+  sendEvent(event: ClientEvent): void;
 };
 
 /** Rejects with a ConnectionError if our server does not answer. */

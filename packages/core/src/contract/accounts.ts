@@ -12,7 +12,7 @@ import {
 
 const EMAIL_MESSAGE = "Enter an email address such as you@company.com";
 
-const emailSchema = z
+export const emailSchema = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
@@ -35,7 +35,17 @@ export const signupSchema = z.object({
   password: passwordSchema.min(8, "Use at least 8 characters"),
 });
 
-const sessionSchema = z.object({
+export const linkTokenSchema = z.object({ token: z.string().max(200) });
+export const profileSchema = signupSchema.pick({ name: true });
+export const forgotPasswordSchema = loginSchema.pick({ email: true });
+export const newPasswordSchema = signupSchema.pick({ password: true });
+export const passwordConfirmationSchema = loginSchema.pick({ password: true });
+export const changePasswordSchema = z.object({
+  currentPassword: loginSchema.shape.password,
+  newPassword: signupSchema.shape.password,
+});
+
+export const sessionSchema = z.object({
   token: z.string(),
   signingKey: signingKeySchema,
   member: memberSchema,
@@ -55,10 +65,51 @@ export const authContract = {
   })
     .input(loginSchema)
     .output(sessionSchema),
+  requestPasswordReset: defineRoute("POST", "/auth/forgot-password", {
+    permission: "public",
+    summary: "Mail a reset link; the response is the same for any address",
+  })
+    .input(forgotPasswordSchema)
+    .output(z.object({})),
+  resetPassword: defineRoute("POST", "/auth/reset-password", {
+    permission: "public",
+    summary: "Set a password with a mailed token, ending all other sessions",
+  })
+    .input(linkTokenSchema.extend(newPasswordSchema.shape))
+    .output(sessionSchema),
   logout: defineRoute("POST", "/auth/logout", {
     permission: "company.read",
     summary: "End the current session",
   }).output(z.object({})),
+};
+
+export const accountContract = {
+  update: defineRoute("PATCH", "/account", {
+    permission: "company.read",
+    summary: "Change the caller's name",
+  })
+    .input(profileSchema)
+    .output(memberSchema),
+  changePassword: defineRoute("POST", "/account/password", {
+    permission: "company.read",
+    summary: "Change the caller's password, ending their other sessions",
+  })
+    .input(changePasswordSchema)
+    .output(z.object({})),
+  delete: defineRoute("POST", "/account/delete", {
+    permission: "company.read",
+    summary:
+      "Delete the caller's account, unless they are the sole administrator",
+  })
+    .input(passwordConfirmationSchema)
+    .output(z.object({})),
+  deleteCompany: defineRoute("POST", "/company/delete", {
+    permission: "company.manage",
+    summary:
+      "Permanently delete the company with its accounts, rows and photos",
+  })
+    .input(passwordConfirmationSchema)
+    .output(z.object({})),
 };
 
 export const companyContract = {

@@ -4,7 +4,7 @@ import type {
 } from "@orpc/contract";
 import { z } from "zod";
 
-import { authContract, companyContract } from "./accounts";
+import { accountContract, authContract, companyContract } from "./accounts";
 import { auctionContract } from "./auctions";
 import { defineRoute } from "./base";
 import { consignerContract } from "./consigners";
@@ -20,6 +20,7 @@ import { markerContract } from "./markers";
 import { photoContract } from "./photos";
 import { speechContract } from "./speech";
 import { syncContract } from "./sync";
+import { teamContract } from "./team";
 
 /** The outbox replays a change by calling `contract[entity][operation]`. */
 export const contract = {
@@ -27,6 +28,7 @@ export const contract = {
     permission: "public",
     summary: "Check that the server and its database are ready",
   }).output(z.object({ status: z.literal("ok") })),
+  account: accountContract,
   auction: auctionContract,
   auth: authContract,
   company: companyContract,
@@ -41,6 +43,7 @@ export const contract = {
   savedPhoto: savedPhotoContract,
   speech: speechContract,
   sync: syncContract,
+  team: teamContract,
 };
 
 export type ApiInputs = InferContractRouterInputs<typeof contract>;

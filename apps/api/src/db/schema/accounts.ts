@@ -61,6 +61,8 @@ export const members = pgTable(
     role: text().$type<Role>().notNull(),
     status: text().$type<Member["status"]>().notNull(),
     invitedAt: isoTimestamp().notNull().default(sql`now()`),
+    inviteSentAt: isoTimestamp(),
+    inviteError: text(),
   },
   table => [
     index("members_pull_index").on(table.companyId, table.version),

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 
 import type { ApiInputs } from "@lotwright/core/contract";
 import type { Session } from "@lotwright/core/contract/accounts";
+import type { Member } from "@lotwright/core/entities/member";
 import { createApiError } from "@lotwright/core/errors";
 import type { Database } from "@/api/db/connection";
 import { runWrite } from "@/api/db/run-write";
@@ -44,19 +45,33 @@ export async function registerCompany(
   });
 }
 
-export async function authenticateUser(
+/** A user and their active membership. */
+export type Account = { userId: string; passwordHash: string; member: Member };
+
+export async function findAccount(
   database: Database,
-  { email, password }: ApiInputs["auth"]["login"],
-): Promise<Session> {
+  filter: SQL,
+): Promise<Account | undefined> {
   const [account] = await database
-    .select({ passwordHash: users.passwordHash, member: members })
+    .select({
+      userId: users.id,
+      passwordHash: users.passwordHash,
+      member: members,
+    })
     .from(users)
     .innerJoin(
       members,
       and(eq(members.userId, users.id), eq(members.status, "active")),
     )
-    .where(eq(users.email, email));
+    .where(filter);
+  return account;
+}
 
+export async function authenticateUser(
+  database: Database,
+  { email, password }: ApiInputs["auth"]["login"],
+): Promise<Session> {
+  const account = await findAccount(database, eq(users.email, email));
   const isPasswordCorrect = await verifyPassword(
     password,
     account?.passwordHash,

@@ -1,12 +1,15 @@
-import { listConflicts } from "@/api/db/conflicts";
+import { recordConflicts } from "@/api/db/conflicts";
 import {
   consumeRateLimit,
   type RateLimit,
   resetRateLimit,
 } from "@/api/http/rate-limit";
+import { enqueueJob } from "@/api/jobs/job";
 import { memberProcedures, publicProcedures } from "@/api/procedures";
 
 import { authenticateUser, registerCompany } from "./authentication";
+import { requireMailService } from "./link-mail";
+import { resetPassword, sendResetLinkJob } from "./password-reset";
 import { deleteSession } from "./sessions";
 
 /** High enough for a whole crew behind one IP address. */
@@ -21,8 +24,13 @@ const LOGIN_LIMIT: RateLimit = {
   maxRequests: 10,
   windowSeconds: 600,
 };
+const RESET_MAIL_LIMIT: RateLimit = {
+  name: "reset-mail",
+  maxRequests: 3,
+  windowSeconds: 600,
+};
 
-const rateLimitedProcedures = publicProcedures.auth.use(
+export const rateLimitedProcedures = publicProcedures.use(
   async ({ context, next }) => {
     await consumeRateLimit(context.pool, ADDRESS_LIMIT, context.clientAddress);
     return next();
@@ -30,20 +38,38 @@ const rateLimitedProcedures = publicProcedures.auth.use(
 );
 
 export const authRouter = {
-  signup: rateLimitedProcedures.signup.handler(({ context, input }) =>
+  signup: rateLimitedProcedures.auth.signup.handler(({ context, input }) =>
     registerCompany(context.database, input),
   ),
 
-  login: rateLimitedProcedures.login.handler(async ({ context, input }) => {
-    const limitKey = `${input.email} ${context.clientAddress}`;
-    await consumeRateLimit(context.pool, LOGIN_LIMIT, limitKey);
-    const session = await authenticateUser(context.database, input);
-    await resetRateLimit(context.pool, LOGIN_LIMIT, limitKey);
-    return session;
-  }),
+  login: rateLimitedProcedures.auth.login.handler(
+    async ({ context, input }) => {
+      const limitKey = `${input.email} ${context.clientAddress}`;
+      await consumeRateLimit(context.pool, LOGIN_LIMIT, limitKey);
+      const session = await authenticateUser(context.database, input);
+      await resetRateLimit(context.pool, LOGIN_LIMIT, limitKey);
+      return session;
+    },
+  ),
+
+  requestPasswordReset: rateLimitedProcedures.auth.requestPasswordReset.handler(
+    async ({ context, input: { email } }) => {
+      requireMailService(context);
+      await consumeRateLimit(context.pool, RESET_MAIL_LIMIT, email);
+      await enqueueJob(context.database, sendResetLinkJob, {
+        email,
+        requestedAt: new Date().toISOString(),
+      });
+      return {};
+    },
+  ),
+
+  resetPassword: rateLimitedProcedures.auth.resetPassword.handler(
+    ({ context, input }) => resetPassword(context.database, input),
+  ),
 
   logout: memberProcedures.auth.logout.handler(async ({ context }) => {
-    await deleteSession(context.database, context.actor.sessionId);
+    await deleteSession(context.database, context.actor);
     return {};
   }),
 };
@@ -57,7 +83,7 @@ export const companyRouter = {
     ({ context, input: { baseVersion, ...patch } }) =>
       context.runWrite(async writer => {
         const company = await writer.getRow("company", writer.companyId);
-        const conflicts = await listConflicts(
+        const conflicts = await recordConflicts(
           writer,
           company,
           patch,

@@ -1,6 +1,6 @@
 import { randomUUID, timingSafeEqual } from "node:crypto";
 
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, ne, type SQL } from "drizzle-orm";
 
 import type { Session } from "@lotwright/core/contract/accounts";
 import type { Member } from "@lotwright/core/entities/member";
@@ -8,6 +8,7 @@ import type { Role } from "@lotwright/core/permissions";
 import { computeSignature, parseSignedPath } from "@lotwright/core/signed-url";
 import type { Database } from "@/api/db/connection";
 import { members, sessions } from "@/api/db/schema/accounts";
+import { publishEvent } from "@/api/realtime/event-bus";
 
 import { generateToken, hashToken } from "./tokens";
 
@@ -17,6 +18,8 @@ export type Actor = {
   memberId: string;
   companyId: string;
   role: Role;
+  /** The version of the member's row, which every role change raises. */
+  memberVersion: number;
 };
 
 export async function createSession(
@@ -36,9 +39,27 @@ export async function createSession(
 
 export async function deleteSession(
   database: Database,
-  sessionId: string,
+  { sessionId, companyId }: Actor,
 ): Promise<void> {
   await database.delete(sessions).where(eq(sessions.id, sessionId));
+  await publishEvent(database, companyId, { type: "sessions.revoked" });
+}
+
+/** Ends the sessions of `member`, except `keptSessionId`, and closes their sockets. */
+export async function deleteMemberSessions(
+  database: Database,
+  member: Member,
+  keptSessionId?: string,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.memberId, member.id),
+        keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
+      ),
+    );
+  await publishEvent(database, member.companyId, { type: "sessions.revoked" });
 }
 
 async function findActiveSession(
@@ -52,6 +73,7 @@ async function findActiveSession(
         memberId: members.id,
         companyId: members.companyId,
         role: members.role,
+        memberVersion: members.version,
       },
       signingSecret: sessions.signingSecret,
     })

@@ -1,4 +1,6 @@
-import { listConflicts } from "@/api/db/conflicts";
+import { createApiError } from "@lotwright/core/errors";
+import { hasPermission } from "@lotwright/core/permissions";
+import { recordConflicts } from "@/api/db/conflicts";
 import { paginateItems } from "@/api/http/pagination";
 import { memberProcedures } from "@/api/procedures";
 
@@ -26,8 +28,13 @@ export const auctionRouter = {
   update: procedures.update.handler(
     ({ context, input: { id, baseVersion, ...patch } }) =>
       context.runWrite(async writer => {
+        if (
+          patch.assignedMemberIds &&
+          !hasPermission(context.actor.role, "company.manage")
+        )
+          throw createApiError("FORBIDDEN");
         const auction = await getWritableAuction(writer, id);
-        const conflicts = await listConflicts(
+        const conflicts = await recordConflicts(
           writer,
           auction,
           patch,

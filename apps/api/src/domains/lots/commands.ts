@@ -4,7 +4,7 @@ import type { Lot } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
 import { getEstimateError } from "@lotwright/core/money";
 import type { CompanyWriter } from "@/api/db/company-writer";
-import { listConflicts } from "@/api/db/conflicts";
+import { recordConflicts } from "@/api/db/conflicts";
 import type { StoredRow } from "@/api/db/entity-tables";
 import { getWritableAuction } from "@/api/domains/auctions/writable-auction";
 
@@ -52,7 +52,7 @@ export async function updateLot(
   if (patch.consignerId)
     await assertConsignerInAuction(writer, patch.consignerId, auction.id);
 
-  const conflicts = await listConflicts(writer, lot, patch, baseVersion);
+  const conflicts = await recordConflicts(writer, lot, patch, baseVersion);
   const numberColumns = patch.lotNumber
     ? await claimLotNumber(writer, auction, patch.lotNumber)
     : {};

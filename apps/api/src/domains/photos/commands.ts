@@ -7,7 +7,7 @@ import {
 } from "@lotwright/core/entities/photo";
 import { createApiError } from "@lotwright/core/errors";
 import type { CompanyWriter, RowPatch } from "@/api/db/company-writer";
-import { listConflicts } from "@/api/db/conflicts";
+import { recordConflicts } from "@/api/db/conflicts";
 import type { StoredRow } from "@/api/db/entity-tables";
 import { scheduleAutoDescribe } from "@/api/domains/describing/auto-describe-job";
 import { getWritableLot } from "@/api/domains/lots/queries";
@@ -84,7 +84,7 @@ export async function updatePhoto(
   { id, baseVersion, ...patch }: ApiInputs["photo"]["update"],
 ): Promise<ApiOutputs["photo"]["update"]> {
   const photo = await getWritablePhoto(writer, id);
-  const conflicts = await listConflicts(writer, photo, patch, baseVersion);
+  const conflicts = await recordConflicts(writer, photo, patch, baseVersion);
   const appendColumns =
     patch.lotId && patch.lotId !== photo.lotId
       ? await getAppendColumns(writer, patch.lotId)

@@ -84,7 +84,7 @@ export function pullChanges(
       if (scope !== COMPANY_SCOPE)
         await reader.getRow("auction", scope, { includeDeleted: true });
 
-      const cursorPrefix = `${syncEpoch}.${actor.role}.`;
+      const cursorPrefix = `${syncEpoch}.${actor.role}.${actor.memberVersion}.`;
       const afterVersion = parseCursor(cursor, cursorPrefix, versionCounter);
       const changedRecords = await listChangedRecords(
         reader,

@@ -40,6 +40,7 @@ export function createSocketChannel(
 
   return {
     reconnectNow: openSocket,
+    sendEvent,
 
     subscribe(listener) {
       listeners.add(listener);
