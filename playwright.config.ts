@@ -11,6 +11,7 @@ export default defineConfig({
   reporter: "list",
   use: {
     launchOptions: getChromiumOptions(),
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
   },

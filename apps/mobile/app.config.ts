@@ -1,7 +1,26 @@
+import { existsSync } from "node:fs";
+import { resolve } from "node:path";
+
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "com.lotwright.app";
 const BRAND_COLOR = "#0b3f84";
+
+function findFile(path: string): string | undefined {
+  return existsSync(resolve(__dirname, path)) ? path : undefined;
+}
+
+const androidFirebaseFile = findFile(
+  process.env.GOOGLE_SERVICES_JSON ?? "./google-services.json",
+);
+const iosFirebaseFile = findFile(
+  process.env.GOOGLE_SERVICE_INFO_PLIST ?? "./GoogleService-Info.plist",
+);
+// These plugins throw if either file is missing.
+const firebasePlugins =
+  androidFirebaseFile && iosFirebaseFile
+    ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
+    : [];
 
 const config: ExpoConfig = {
   name: "Lotwright",
@@ -10,9 +29,14 @@ const config: ExpoConfig = {
   version: "1.0.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    googleServicesFile: iosFirebaseFile,
+  },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: androidFirebaseFile,
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",
       backgroundColor: BRAND_COLOR,
@@ -24,6 +48,9 @@ const config: ExpoConfig = {
     themeColor: BRAND_COLOR,
   },
   plugins: [
+    ...firebasePlugins,
+    // Firebase's Swift packages require dynamic linkage.
+    ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
     "@react-native-community/datetimepicker",
     "expo-secure-store",
     "expo-sqlite",

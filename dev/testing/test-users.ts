@@ -74,14 +74,12 @@ export async function createTeam(
 ): Promise<TestUser[]> {
   const { database } = server.context;
   const companyId = randomUUID();
-  await database
-    .insert(companies)
-    .values({
-      id: companyId,
-      name: "Test Auctions",
-      version: 1,
-      versionCounter: 1,
-    });
+  await database.insert(companies).values({
+    id: companyId,
+    name: "Test Auctions",
+    version: 1,
+    versionCounter: 1,
+  });
   const members = await runWrite(
     database,
     { companyId, memberId: null },

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 import { startModelServer } from "@lotwright/dev/testing/model-server";
+import { startSmtpListener } from "@lotwright/dev/testing/smtp-listener";
 import { startTestServer } from "@lotwright/dev/testing/test-server";
 import {
   createAdmin,
@@ -29,10 +30,19 @@ export const test = baseTest.extend({
     { scope: "worker" },
   ],
 
+  smtp: [
+    async ({ browserName: _browserName }, use) => {
+      const smtp = await startSmtpListener();
+      await use(smtp);
+      smtp.close();
+    },
+    { scope: "worker" },
+  ],
+
   server: [
-    async ({ modelServer }, use) => {
+    async ({ modelServer, smtp }, use) => {
       const server = await startTestServer({
-        environment: { ...modelServer.environment },
+        environment: { ...modelServer.environment, ...smtp.environment },
         webDirectory: "apps/mobile/dist",
       });
       await use(server);

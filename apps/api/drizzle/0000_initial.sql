@@ -26,6 +26,8 @@ CREATE TABLE "members" (
 	"role" text NOT NULL,
 	"status" text NOT NULL,
 	"invited_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"invite_sent_at" timestamp with time zone,
+	"invite_error" text,
 	CONSTRAINT "members_role_check" CHECK ("members"."role" in ('admin', 'cataloger', 'photographer'))
 );
 --> statement-breakpoint
@@ -160,6 +162,19 @@ CREATE TABLE "saved_photos" (
 	"source_photo_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "invite_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lots" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" bigint NOT NULL,
@@ -199,6 +214,13 @@ CREATE TABLE "lots" (
 	"is_ai_sample" boolean NOT NULL,
 	CONSTRAINT "lots_quantity_check" CHECK ("lots"."quantity" >= 1),
 	CONSTRAINT "lots_estimate_check" CHECK ("lots"."estimate_low" <= "lots"."estimate_high")
+);
+--> statement-breakpoint
+CREATE TABLE "overwrites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"overwrite" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -245,9 +267,12 @@ ALTER TABLE "saved_lots" ADD CONSTRAINT "saved_lots_company_id_companies_id_fk" 
 ALTER TABLE "saved_lots" ADD CONSTRAINT "saved_lots_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_photos" ADD CONSTRAINT "saved_photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_photos" ADD CONSTRAINT "saved_photos_saved_lot_id_saved_lots_id_fk" FOREIGN KEY ("saved_lot_id") REFERENCES "public"."saved_lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_tokens" ADD CONSTRAINT "invite_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_tokens" ADD CONSTRAINT "reset_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_consigner_id_consigners_id_fk" FOREIGN KEY ("consigner_id") REFERENCES "public"."consigners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overwrites" ADD CONSTRAINT "overwrites_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -267,9 +292,12 @@ CREATE INDEX "saved_lots_source_index" ON "saved_lots" USING btree ("source_lot_
 CREATE INDEX "saved_photos_pull_index" ON "saved_photos" USING btree ("company_id","version");--> statement-breakpoint
 CREATE INDEX "saved_photos_lot_index" ON "saved_photos" USING btree ("saved_lot_id");--> statement-breakpoint
 CREATE INDEX "saved_photos_source_index" ON "saved_photos" USING btree ("source_photo_id");--> statement-breakpoint
+CREATE INDEX "invite_tokens_member_index" ON "invite_tokens" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "reset_tokens_user_index" ON "reset_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "lots_pull_index" ON "lots" USING btree ("auction_id","version");--> statement-breakpoint
 CREATE INDEX "lots_consigner_index" ON "lots" USING btree ("consigner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "lots_number_unique" ON "lots" USING btree ("auction_id","lot_number") WHERE "lots"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "lots_sale_order_index" ON "lots" USING btree ("auction_id","sort_key","lot_number") WHERE "lots"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "overwrites_member_index" ON "overwrites" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "photos_pull_index" ON "photos" USING btree ("auction_id","version");--> statement-breakpoint
 CREATE INDEX "photos_lot_index" ON "photos" USING btree ("lot_id");

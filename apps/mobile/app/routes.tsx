@@ -11,16 +11,20 @@ import { AuctionsScreen } from "./auctions";
 import { BulkUploadScreen } from "./bulk-upload";
 import { CameraScreen } from "./camera";
 import { ExportScreen } from "./export";
+import { ForgotPasswordScreen } from "./forgot-password";
+import { InviteScreen } from "./invite";
 import { AddFromLibraryScreen, LibraryScreen } from "./library";
 import { LotScreen } from "./lot";
 import { PhotoEditorScreen } from "./photo-editor";
 import { PhotosScreen } from "./photos";
+import { ResetPasswordScreen } from "./reset-password";
 import { ReviewScreen } from "./review";
 import { SavedLotScreen } from "./saved-lot";
 import { SavedPhotoEditorScreen } from "./saved-photo-editor";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { SignUpScreen } from "./sign-up";
+import { TeamScreen } from "./team";
 import { VoiceScreen } from "./voice";
 
 function useIsSignedIn(): boolean {
@@ -40,6 +44,7 @@ const Tabs = createBottomTabNavigator({
   screens: {
     Auctions: { screen: AuctionsScreen, linking: "" },
     Library: { screen: LibraryScreen, linking: "library" },
+    Team: { screen: TeamScreen, linking: "team" },
     Settings: { screen: SettingsScreen, linking: "settings" },
   },
 });
@@ -90,6 +95,19 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         SignIn: { screen: SignInScreen, linking: "sign-in" },
         SignUp: { screen: SignUpScreen, linking: "sign-up" },
+        ForgotPassword: {
+          screen: ForgotPasswordScreen,
+          linking: "forgot-password",
+        },
+      },
+    },
+    MailedLinks: {
+      screens: {
+        Invite: { screen: InviteScreen, linking: "invite" },
+        ResetPassword: {
+          screen: ResetPasswordScreen,
+          linking: "reset-password",
+        },
       },
     },
   },

@@ -74,3 +74,15 @@ export function getCssVariables(palette: Palette): Record<string, string> {
 
 /** Minimum window widths, in points. */
 export const BREAKPOINTS = { tablet: 768, desktop: 1100 };
+
+/** Identify members in both themes. White text on each reaches 4.5:1. */
+export const MEMBER_COLORS = [
+  "#7c3aed",
+  "#0f766e",
+  "#be185d",
+  "#b45309",
+  "#4f46e5",
+  "#4d7c0f",
+  "#a21caf",
+  "#0e7490",
+] as const;

@@ -26,6 +26,12 @@ jest.mock("expo-linking", () => ({
   createURL: () => "lotwright://",
   openSettings: jest.fn(),
 }));
+jest.mock("@react-native-firebase/app", () => ({ getApps: () => [] }));
+jest.mock("@react-native-firebase/crashlytics", () => ({}));
+jest.mock("@/lib/offline/image-cache", () => ({
+  cacheImage: jest.fn(),
+  clearImageCache: jest.fn(),
+}));
 jest.mock("expo-audio", () => require("./audio-mock"));
 jest.mock("expo-camera", () => require("./camera-mock"));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

@@ -13,7 +13,7 @@ import { createTabChannel } from "@/lib/sync/adapters/tab-channel";
 
 import { BASE_RECORDS, buildRecord } from "./fixtures";
 
-afterEach(() => useSessionStore.getState().workspace?.engine.stop());
+afterEach(() => useSessionStore.getState().workspace?.stop());
 
 /** Starts the whole app offline at `path`. A `role` of null means signed out. */
 export async function renderApp(path, { role = "admin", records = [] } = {}) {

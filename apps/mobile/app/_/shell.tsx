@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { ChoiceDialogHost } from "@/components/ui/choice-dialog";
 import { ToastHost } from "@/components/ui/toast-host";
 import { TopLayer } from "@/components/ui/top-layer";
+import { useAnnouncedLocation } from "@/lib/presence/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { Rail } from "./rail";
@@ -28,6 +29,7 @@ export function Shell({
   state: NavigationState;
   children: ReactNode;
 }): ReactNode {
+  useAnnouncedLocation(state.routes[state.index]?.params);
   const tabsRoute = state.routes.find(route => route.name === "Tabs");
   const isFullWindow = FULL_WINDOW_SCREENS.includes(
     state.routes[state.index]?.name ?? "",

@@ -7,6 +7,7 @@ import { useCurrentMember } from "@/lib/session/hooks";
 const TABS = [
   { name: "Auctions", icon: "gavel", permission: "company.read" },
   { name: "Library", icon: "bookmark", permission: "library.manage" },
+  { name: "Team", icon: "users-round", permission: "company.manage" },
   { name: "Settings", icon: "settings", permission: "company.read" },
 ] as const;
 

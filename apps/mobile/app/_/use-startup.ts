@@ -4,7 +4,7 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import { ICON_FONT } from "@/components/ui/icon";
 import { subscribeToConnectivity } from "@/lib/device/connectivity";
@@ -25,10 +25,11 @@ export function useStartup(): boolean {
   const isSessionRestored = useSessionStore(
     state => state.status !== "restoring",
   );
+  const [startupError, setStartupError] = useState<unknown>();
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void restoreSession();
+    restoreSession().catch(setStartupError);
     return subscribeToConnectivity(() =>
       useSessionStore.getState().workspace?.engine.syncNow(),
     );
@@ -38,5 +39,6 @@ export function useStartup(): boolean {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  if (startupError) throw startupError;
   return isReady;
 }

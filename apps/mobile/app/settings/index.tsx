@@ -5,6 +5,7 @@ import { TabHeader } from "@/components/layout/screen-header";
 
 import { AccountSection } from "./_/account-section";
 import { AttentionSection } from "./_/attention-section";
+import { DeletionSection } from "./_/deletion-section";
 import { SyncSection } from "./_/sync-section";
 import { ThemeSection } from "./_/theme-section";
 
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
         <AccountSection />
         <SyncSection />
         <ThemeSection />
+        <DeletionSection />
       </ScreenScrollView>
     </Screen>
   );

@@ -5,7 +5,11 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import { signupSchema } from "@lotwright/core/contract/accounts";
-import { AuthLayout, EMAIL_FIELD_PROPS } from "@/components/auth/auth-layout";
+import {
+  AuthLayout,
+  EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+} from "@/components/auth/auth-layout";
 import {
   FormPasswordField,
   FormTextField,
@@ -53,8 +57,7 @@ export function SignUpScreen(): ReactNode {
         control={control}
         name="password"
         label="Password"
-        hint="At least 8 characters."
-        autoComplete="new-password"
+        {...NEW_PASSWORD_FIELD_PROPS}
         onSubmitEditing={submitForm}
       />
     </AuthLayout>

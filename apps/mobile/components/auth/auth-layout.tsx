@@ -14,12 +14,31 @@ import { getErrorMessage } from "@/lib/api/errors";
 
 type AuthLayoutProps = {
   title: string;
-  submitAction: Action;
+  submitAction?: Action;
   request: { isPending: boolean; error: Error | null };
   /** The link to the other way in, after its `prompt`. */
   alternative: Action & { prompt: string };
+  footer?: ReactNode;
   children: ReactNode;
 };
+
+export function TextLink({
+  label,
+  onPress,
+  variant = "strong",
+}: Action & { variant?: "strong" | "label" }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-11 justify-center rounded-xl active:opacity-70"
+    >
+      <Text variant={variant} className="text-primary">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
 
 /** The frame of every signed-out form. `children` are its fields. */
 export function AuthLayout({
@@ -27,6 +46,7 @@ export function AuthLayout({
   submitAction,
   request,
   alternative,
+  footer,
   children,
 }: AuthLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -63,25 +83,20 @@ export function AuthLayout({
               message={getErrorMessage(request.error)}
             />
           )}
-          <Button
-            variant="primary"
-            size="large"
-            isLoading={request.isPending}
-            className="mt-2"
-            {...submitAction}
-          />
+          {submitAction && (
+            <Button
+              variant="primary"
+              size="large"
+              isLoading={request.isPending}
+              className="mt-2"
+              {...submitAction}
+            />
+          )}
           <View className="flex-row flex-wrap items-center justify-center gap-x-1">
             <Text className="text-muted">{alternative.prompt}</Text>
-            <Pressable
-              role="button"
-              onPress={alternative.onPress}
-              className="min-h-11 justify-center rounded-xl active:opacity-70"
-            >
-              <Text variant="strong" className="text-primary">
-                {alternative.label}
-              </Text>
-            </Pressable>
+            <TextLink label={alternative.label} onPress={alternative.onPress} />
           </View>
+          {footer}
         </View>
       </ScreenScrollView>
     </View>
@@ -95,4 +110,10 @@ export const EMAIL_FIELD_PROPS = {
   autoComplete: "email",
   autoCapitalize: "none",
   autoCorrect: false,
+} as const;
+
+export const NEW_PASSWORD_FIELD_PROPS = {
+  hint: "At least 8 characters.",
+  autoComplete: "new-password",
+  enterKeyHint: "go",
 } as const;

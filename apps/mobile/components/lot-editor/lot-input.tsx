@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { Lot } from "@lotwright/core/entities/lot";
+import { useFieldPresence } from "@/components/team/use-field-presence";
 import {
   AutosaveField,
   type AutosaveFieldProps,
@@ -13,7 +14,10 @@ import {
   saveLotText,
 } from "./lot-field-codecs";
 
-type LotInputProps = Omit<AutosaveFieldProps, "savedText" | "saveText"> & {
+type LotInputProps = Omit<
+  AutosaveFieldProps,
+  "savedText" | "saveText" | "onFocus" | "onBlur"
+> & {
   lot: Lot;
   name: LotInputName;
 };
@@ -24,6 +28,7 @@ export function LotInput({ lot, name, ...props }: LotInputProps): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
   const { inputMode, saveOn, formatValue } = LOT_FIELD_CODECS[name];
   const value = lot[name];
+  const presenceProps = useFieldPresence(lot.id, name, props.style);
 
   return (
     <AutosaveField
@@ -34,6 +39,8 @@ export function LotInput({ lot, name, ...props }: LotInputProps): ReactNode {
       inputMode={inputMode}
       readOnly={!canEdit}
       {...props}
+      {...presenceProps}
+      onFocus={canEdit ? presenceProps.onFocus : undefined}
     />
   );
 }

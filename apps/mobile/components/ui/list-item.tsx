@@ -61,3 +61,8 @@ export function ListItem({
     </Pressable>
   );
 }
+
+/** The `trailing` mark of an item that opens a dialog or a screen. */
+export function ListChevron(): ReactNode {
+  return <Icon name="chevron-right" className="text-muted" />;
+}

@@ -1,10 +1,18 @@
 import { create } from "zustand";
 
 import type { Session } from "@lotwright/core/contract/accounts";
+import type { AuctionDownloader } from "@/lib/offline/auction-downloader";
+import type { PresenceTracker } from "@/lib/presence/presence-tracker";
 import type { SyncEngine } from "@/lib/sync/sync-engine";
 
-/** A session and the sync engine of its member. */
-export type Workspace = { session: Session; engine: SyncEngine };
+/** A session and the background work of its member. */
+export type Workspace = {
+  session: Session;
+  engine: SyncEngine;
+  presence: PresenceTracker;
+  downloader: AuctionDownloader;
+  stop(): void;
+};
 
 type SessionState = {
   status: "restoring" | "signedIn" | "signedOut";

@@ -113,6 +113,7 @@ export class Puller {
     const cursors = { ...store.getState().cursors, [scope]: cursor };
     store.setState({
       cursors,
+      hasMoreByScope: { ...store.getState().hasMoreByScope, [scope]: hasMore },
       isOnline: true,
       lastSyncedAt: new Date().toISOString(),
     });

@@ -36,6 +36,8 @@ export type SyncState = {
   loadedScopes: readonly string[];
   /** The pull cursor of each scope that this device keeps. */
   cursors: Readonly<Record<string, string>>;
+  /** True for a scope whose last pull left pages to fetch. */
+  hasMoreByScope: Readonly<Record<string, boolean>>;
 };
 
 export type ReplicaUpdate = {
@@ -54,6 +56,7 @@ export class Replica {
     lastSyncedAt: null,
     loadedScopes: [],
     cursors: {},
+    hasMoreByScope: {},
   }));
 
   /** Increases with every update. */

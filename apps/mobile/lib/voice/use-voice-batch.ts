@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
@@ -20,9 +21,24 @@ useSessionStore.subscribe((state, previousState) => {
   batchesByKey.clear();
 });
 
+function getKeyPrefix(): string {
+  return `voice/v${FORMAT_VERSION}/${getWorkspace().session.member.id}/`;
+}
+
+/** True if any of the member's stored batches has rows or clips to confirm. */
+export async function hasUnconfirmedVoiceWork(): Promise<boolean> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(key =>
+    key.startsWith(getKeyPrefix()),
+  );
+  const entries = await AsyncStorage.multiGet(keys);
+  return entries.some(
+    ([, json]) => json && countUnconfirmedItems(JSON.parse(json)) > 0,
+  );
+}
+
 function openBatch(auctionId: string, lotId?: string): VoiceBatch {
-  const { engine, session } = getWorkspace();
-  const storageKey = `voice/v${FORMAT_VERSION}/${session.member.id}/${lotId ?? auctionId}`;
+  const { engine } = getWorkspace();
+  const storageKey = getKeyPrefix() + (lotId ?? auctionId);
   const existingBatch = batchesByKey.get(storageKey);
   if (existingBatch) return existingBatch;
 

@@ -64,3 +64,7 @@ export const AUCTION_DEFAULTS = {
   lotCount: 0,
   coverPhotos: [],
 } satisfies Partial<Auction>;
+
+export function isAuctionOpen({ status }: Auction): boolean {
+  return status === "draft" || status === "live";
+}

@@ -9,7 +9,7 @@ import {
   promoteChildFolders,
 } from "@lotwright/core/library/folders";
 import type { CompanyWriter } from "@/api/db/company-writer";
-import { listConflicts } from "@/api/db/conflicts";
+import { recordConflicts } from "@/api/db/conflicts";
 import { folders, savedLots } from "@/api/db/schema/library";
 
 import { assertFolderExists, resolveLiveFolderId } from "./queries";
@@ -38,7 +38,7 @@ export async function updateFolder(
 ): Promise<ApiOutputs["folder"]["update"]> {
   const folder = await writer.getRow("folder", id);
   await assertValidFolder(writer, { ...folder, ...patch });
-  const conflicts = await listConflicts(writer, folder, patch, baseVersion);
+  const conflicts = await recordConflicts(writer, folder, patch, baseVersion);
   return { ...(await writer.updateRow("folder", folder, patch)), conflicts };
 }
 

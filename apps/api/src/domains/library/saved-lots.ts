@@ -2,7 +2,7 @@ import { getFirstItem } from "@lotwright/core/collections";
 import type { ApiInputs, ApiOutputs } from "@lotwright/core/contract";
 import type { SavedLot } from "@lotwright/core/entities/library";
 import type { CompanyWriter } from "@/api/db/company-writer";
-import { listConflicts } from "@/api/db/conflicts";
+import { recordConflicts } from "@/api/db/conflicts";
 import { assertValidEstimate } from "@/api/domains/lots/commands";
 
 import {
@@ -22,7 +22,7 @@ export async function updateSavedLot(
   assertValidEstimate({ ...savedLot, ...patch });
   await assertFolderExists(writer, patch.folderId);
 
-  const conflicts = await listConflicts(writer, savedLot, patch, baseVersion);
+  const conflicts = await recordConflicts(writer, savedLot, patch, baseVersion);
   const updatedLot = await writer.updateRow("savedLot", savedLot, patch);
   return {
     ...getFirstItem(await getSavedLotDetails(writer, [updatedLot])),

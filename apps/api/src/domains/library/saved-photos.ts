@@ -10,7 +10,7 @@ import {
 import { createApiError } from "@lotwright/core/errors";
 import type { CompanyReader } from "@/api/db/company-reader";
 import type { CompanyWriter } from "@/api/db/company-writer";
-import { listConflicts } from "@/api/db/conflicts";
+import { recordConflicts } from "@/api/db/conflicts";
 import type { StoredRow } from "@/api/db/entity-tables";
 import { commitUpload } from "@/api/images/commit-upload";
 import type { MemberContext } from "@/api/procedures";
@@ -65,7 +65,7 @@ export async function updateSavedPhoto(
   { id, baseVersion, ...patch }: ApiInputs["savedPhoto"]["update"],
 ): Promise<ApiOutputs["savedPhoto"]["update"]> {
   const photo = await getSavedPhoto(writer, id);
-  const conflicts = await listConflicts(writer, photo, patch, baseVersion);
+  const conflicts = await recordConflicts(writer, photo, patch, baseVersion);
   return { ...(await writer.updateRow("savedPhoto", photo, patch)), conflicts };
 }
 

@@ -6,6 +6,7 @@ import type { Auction } from "@lotwright/core/entities/auction";
 import { formatCount } from "@lotwright/core/text";
 import { AuctionStatusBadge } from "@/components/auctions/auction-status-badge";
 import { BackButton } from "@/components/layout/screen-header";
+import { PresenceAvatars } from "@/components/team/presence-avatars";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { formatSaleDate } from "@/lib/catalog/auction-labels";
@@ -66,6 +67,7 @@ export function AuctionHeader({ auction }: { auction: Auction }): ReactNode {
         <View className="flex-1">
           {layout !== "phone" && <AuctionSummary auction={auction} />}
         </View>
+        <PresenceAvatars auctionId={auction.id} />
         {canExport && (
           <Button
             icon="share"

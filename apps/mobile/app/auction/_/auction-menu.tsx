@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import type { Auction } from "@lotwright/core/entities/auction";
 import { formatCount } from "@lotwright/core/text";
 import { AuctionFormDialog } from "@/components/auctions/auction-form-dialog";
+import { AssignMembersDialog } from "@/components/team/assign-members-dialog";
 import { requestConfirmation } from "@/components/ui/choice-dialog";
 import { Menu } from "@/components/ui/menu";
 import { usePermission, useWritePermission } from "@/lib/session/hooks";
@@ -16,8 +17,11 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
   const navigation = useNavigation();
   const canEdit = useWritePermission("auction.edit", auction.id);
   const canUseLibrary = useWritePermission("library.manage", auction.id);
+  const canAssign = useWritePermission("company.manage", auction.id);
   const canManage = usePermission("auction.manage");
-  const [openDialog, setOpenDialog] = useState<"details" | "ai" | "text">();
+  const [openDialog, setOpenDialog] = useState<
+    "details" | "team" | "ai" | "text"
+  >();
   const closeDialog = (): void => setOpenDialog(undefined);
 
   async function deleteAuction(): Promise<void> {
@@ -53,6 +57,11 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
             label: "Edit auction",
             onPress: () => setOpenDialog("details"),
           },
+          canAssign && {
+            icon: "users-round",
+            label: "Assign team",
+            onPress: () => setOpenDialog("team"),
+          },
           canEdit && {
             icon: "sparkles",
             label: "AI instructions",
@@ -71,6 +80,9 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
           },
         ]}
       />
+      {openDialog === "team" && (
+        <AssignMembersDialog auction={auction} onClose={closeDialog} />
+      )}
       {openDialog === "text" && (
         <AuctionTextDialog auctionId={auction.id} onClose={closeDialog} />
       )}

@@ -6,6 +6,7 @@ import { formatCount } from "@lotwright/core/text";
 import { LotStatusBadge } from "@/components/lots/lot-status-badge";
 import { LotTag } from "@/components/lots/lot-tag";
 import { PhotoImage } from "@/components/photos/photo-image";
+import { PresenceAvatars } from "@/components/team/presence-avatars";
 import { Badge } from "@/components/ui/badge";
 import { CheckboxIndicator } from "@/components/ui/checkbox";
 import { Text } from "@/components/ui/text";
@@ -79,6 +80,7 @@ export const LotRow = memo(function LotRow({
           </Text>
         </View>
       </View>
+      <PresenceAvatars lotId={lotId} />
     </Pressable>
   );
 });

@@ -6,6 +6,8 @@ import type { Auction } from "@lotwright/core/entities/auction";
 import { formatCount } from "@lotwright/core/text";
 import { AuctionStatusBadge } from "@/components/auctions/auction-status-badge";
 import { StoredImage } from "@/components/photos/stored-image";
+import { OfflineBadge } from "@/components/sync/offline-badge";
+import { PresenceAvatars } from "@/components/team/presence-avatars";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { formatSaleDate } from "@/lib/catalog/auction-labels";
@@ -40,6 +42,14 @@ export function AuctionCard({ auction }: { auction: Auction }): ReactNode {
           ) : (
             <Icon name="camera" size={36} className="text-primary opacity-50" />
           )}
+          <PresenceAvatars
+            auctionId={auction.id}
+            className="absolute top-2 right-2"
+          />
+          <OfflineBadge
+            auctionId={auction.id}
+            className="absolute bottom-2.5 left-2.5"
+          />
           <View className="absolute top-2.5 left-2.5">
             <AuctionStatusBadge status={auction.status} />
           </View>

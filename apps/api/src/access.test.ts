@@ -1,0 +1,138 @@
+import { afterAll, describe, expect, test } from "vitest";
+
+import { createApiClient } from "@lotwright/core/api-client";
+import { buildMediaPath } from "@lotwright/core/media";
+import { hasPermission, roleSchema } from "@lotwright/core/permissions";
+import { signPath } from "@lotwright/core/signed-url";
+import { createSampleSpeechService } from "@lotwright/dev/stand-ins/sample-speech-service";
+import { CONTRACT_ROUTES } from "@lotwright/dev/testing/contract-routes";
+import { startModelServer } from "@lotwright/dev/testing/model-server";
+import { RouteInputs } from "@lotwright/dev/testing/route-inputs";
+import {
+  createTestLot,
+  uploadTestPhoto,
+} from "@lotwright/dev/testing/test-catalog";
+import { startTestServer } from "@lotwright/dev/testing/test-server";
+import { createTeam } from "@lotwright/dev/testing/test-users";
+
+/** A permitted call may still fail on a business rule or an external service. */
+const PERMITTED_STATUSES = [200, 400, 409, 501, 502];
+
+const modelServer = await startModelServer();
+const server = await startTestServer({
+  environment: modelServer.environment,
+  services: {
+    mail: { sendMessage: async () => {} },
+    speech: createSampleSpeechService(),
+  },
+});
+afterAll(() => server.close().then(() => modelServer.close()));
+
+async function callRoute(route, api, input) {
+  try {
+    return { status: 200, body: JSON.stringify(await route.call(api, input)) };
+  } catch (error) {
+    return { status: error.status, body: error.message };
+  }
+}
+
+test("only the health check and the ways to sign in are public", () => {
+  const publicRoutes = CONTRACT_ROUTES.filter(
+    route => route.permission === "public",
+  );
+  expect(publicRoutes.map(route => route.name).sort()).toEqual([
+    "GET /health",
+    "POST /auth/accept-invite",
+    "POST /auth/forgot-password",
+    "POST /auth/login",
+    "POST /auth/preview-invite",
+    "POST /auth/reset-password",
+    "POST /auth/signup",
+  ]);
+});
+
+describe.each(CONTRACT_ROUTES.filter(route => route.permission !== "public"))(
+  "$name",
+  route => {
+    async function prepareCall(role) {
+      const [admin, caller] = await createTeam(server, ["admin", role]);
+      const inputs = new RouteInputs(admin);
+      const input = await inputs.buildInput(route);
+      return { admin, caller, input, hasRowIds: inputs.idsByResource.size > 0 };
+    }
+
+    test.each(roleSchema.options)(
+      "follows the role table for %s",
+      async role => {
+        const { caller, input } = await prepareCall(role);
+        const { status, body } = await callRoute(route, caller.api, input);
+        expect(status, body).toBeOneOf(
+          hasPermission(role, route.permission) ? PERMITTED_STATUSES : [403],
+        );
+      },
+    );
+
+    test("refuses a removed member and an anonymous caller", async () => {
+      const { admin, caller, input } = await prepareCall("admin");
+      await admin.api.team.removeMember({ id: caller.member.id });
+      for (const api of [caller.api, createApiClient({ baseUrl: server.url })])
+        expect(await callRoute(route, api, input)).toMatchObject({
+          status: 401,
+        });
+    });
+
+    test("reveals nothing to another company", async () => {
+      const { admin, input, hasRowIds } = await prepareCall("admin");
+      const [outsider] = await createTeam(server, ["admin"]);
+      const { status, body } = await callRoute(route, outsider.api, input);
+      expect(status, body).toBeOneOf(hasRowIds ? [404] : PERMITTED_STATUSES);
+      expect(body).not.toContain(admin.member.companyId);
+    });
+  },
+);
+
+test("a member's signed media URL ends with their removal", async () => {
+  const [admin, photographer] = await createTeam(server, [
+    "admin",
+    "photographer",
+  ]);
+  const photo = await uploadTestPhoto(admin, (await createTestLot(admin)).id);
+  const url =
+    server.url +
+    signPath(
+      buildMediaPath(photo, "thumbnail"),
+      photographer.signingKey,
+      Date.now() + 600_000,
+    );
+  expect((await fetch(url)).status).toBe(200);
+
+  await admin.api.team.removeMember({ id: photographer.member.id });
+
+  expect((await fetch(url)).status).toBe(401);
+});
+
+test("a cataloger cannot assign members", async () => {
+  const [admin, cataloger] = await createTeam(server, ["admin", "cataloger"]);
+  const { id } = await admin.api.auction.create({ title: "Sale" });
+  await expect(
+    cataloger.api.auction.update({ id, baseVersion: 0, assignedMemberIds: [] }),
+  ).rejects.toMatchObject({ status: 403 });
+});
+
+test("a write repeated after a demotion returns its redacted first result", async () => {
+  const [admin, cataloger] = await createTeam(server, ["admin", "cataloger"]);
+  const { id, version } = await createTestLot(admin, { reserve: "50" });
+  const sendEdit = () =>
+    cataloger.api.lot.update(
+      { id, baseVersion: version, title: "Oak chair" },
+      { context: { idempotencyKey: "edit" } },
+    );
+  const firstResult = await sendEdit();
+
+  await admin.api.team.changeRole({
+    id: cataloger.member.id,
+    role: "photographer",
+  });
+
+  expect(await sendEdit()).toEqual({ ...firstResult, reserve: null });
+});

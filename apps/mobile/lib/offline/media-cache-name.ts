@@ -1,0 +1,2 @@
+/** The browser cache that the page and the service worker share, keyed by unsigned URL. */
+export const MEDIA_CACHE_NAME = "media";

@@ -1,0 +1,115 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  CONTRACT_ROUTES,
+  type ContractRoute,
+  type JsonSchema,
+} from "./contract-routes";
+import { createWavFile } from "./test-audio";
+import { createJpeg, uploadTestPhoto } from "./test-catalog";
+import { generateEmail, type TestUser } from "./test-users";
+
+/** Creates the resources that a plain `POST /<resource>s` does not make usable. */
+const RESOURCE_FACTORIES: Record<
+  string,
+  (inputs: RouteInputs) => Promise<string | undefined>
+> = {
+  photo: async inputs =>
+    (await uploadTestPhoto(inputs.admin, await inputs.getResourceId("lot"))).id,
+};
+
+/** Values that a schema cannot describe, keyed by "<route> <field>" or by field. */
+const FIELD_FACTORIES: Record<string, (inputs: RouteInputs) => unknown> = {
+  "POST /transcribe file": () => createWavFile(),
+  email: generateEmail,
+  file: async () => new File([new Uint8Array(await createJpeg())], "photo.jpg"),
+  scope: inputs => inputs.getResourceId("auction"),
+  storageKey: async inputs =>
+    (await uploadTestPhoto(inputs.admin, await inputs.getResourceId("lot")))
+      .storageKey,
+};
+
+/** Maps `savedLotIds`, or the `id` in /saved-lots/{id}, to "saved-lot". */
+function getResourceName(
+  route: ContractRoute,
+  field: string,
+): string | undefined {
+  if (field === "id") return route.name.match(/([\w-]+)s\/\{id\}/)?.[1];
+  return field
+    .match(/^(.+)Ids?$/)?.[1]
+    ?.replace(/[A-Z]/g, "-$&")
+    .toLowerCase();
+}
+
+/** Builds a route's required input from its schema. Its ids name rows of `admin`'s company. */
+export class RouteInputs {
+  readonly idsByResource = new Map<string, string>();
+
+  constructor(readonly admin: TestUser) {}
+
+  buildInput(route: ContractRoute): Promise<unknown> {
+    return this.buildValue(route, "", route.inputSchema);
+  }
+
+  async getResourceId(resource: string): Promise<string> {
+    return this.idsByResource.get(resource) ?? this.createResource(resource);
+  }
+
+  private async createResource(resource: string): Promise<string> {
+    const route = CONTRACT_ROUTES.find(
+      ({ name }) => name === `POST /${resource}s`,
+    );
+    const id =
+      (await RESOURCE_FACTORIES[resource]?.(this)) ??
+      (route &&
+        (await route.call(this.admin.api, await this.buildInput(route))).id);
+    if (!id) throw new Error(`Add "${resource}" to RESOURCE_FACTORIES`);
+    this.idsByResource.set(resource, id);
+    return id;
+  }
+
+  private async buildValue(
+    route: ContractRoute,
+    field: string,
+    schema: JsonSchema,
+  ): Promise<unknown> {
+    const factory =
+      FIELD_FACTORIES[`${route.name} ${field}`] ?? FIELD_FACTORIES[field];
+    if (factory) return factory(this);
+
+    const resource = getResourceName(route, field);
+    const [variant] = schema.anyOf ?? schema.oneOf ?? [];
+    if (variant) return this.buildValue(route, field, variant);
+
+    switch (schema.type) {
+      case "object": {
+        const value: Record<string, unknown> = {};
+        for (const key of schema.required ?? [])
+          value[key] = await this.buildValue(
+            route,
+            key,
+            schema.properties?.[key] as JsonSchema,
+          );
+        return value;
+      }
+      case "array": {
+        const items: unknown[] = [];
+        while (items.length < (schema.minItems ?? 1))
+          items.push(
+            await (resource
+              ? this.createResource(resource)
+              : this.buildValue(route, field, schema.items as JsonSchema)),
+          );
+        return items;
+      }
+      case "integer":
+      case "number":
+        return schema.enum?.[0] ?? Math.max(schema.minimum ?? 0, 1);
+      case "boolean":
+        return true;
+      default:
+        if (resource) return this.getResourceId(resource);
+        return schema.const ?? schema.enum?.[0] ?? randomUUID().slice(0, 8);
+    }
+  }
+}
