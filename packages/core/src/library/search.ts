@@ -71,8 +71,9 @@ export function createLibrarySearch(
     const titleMatches: SavedLot[] = [];
     const otherMatches: SavedLot[] = [];
     for (const { savedLot, text } of entries) {
+      if (!hasAllTerms(text.allFields)) continue;
       if (hasAllTerms(text.title)) titleMatches.push(savedLot);
-      else if (hasAllTerms(text.allFields)) otherMatches.push(savedLot);
+      else otherMatches.push(savedLot);
     }
     return titleMatches.concat(otherMatches);
   }

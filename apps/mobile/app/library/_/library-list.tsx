@@ -23,7 +23,7 @@ import type { BrowserState } from "./use-browser-state";
 import { useViewPreferences } from "./view-preferences";
 
 const MIN_COLUMN_COUNT = 2;
-const MIN_CARD_WIDTH = 180;
+const MIN_CARD_WIDTH = 165;
 /** FlashList lays out all of its data on each change, so it gets one page at a time. */
 const PAGE_SIZE = 120;
 

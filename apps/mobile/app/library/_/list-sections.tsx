@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { MAX_LIBRARY_BATCH_SIZE } from "@lotwright/core/entities/library";
 import { formatCount } from "@lotwright/core/text";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
+import { showToast } from "@/lib/toast";
 
 import type { BrowserState } from "./use-browser-state";
 
@@ -35,6 +37,16 @@ export function SavedLotsHeading({
   browser: BrowserState;
 }): ReactNode {
   const { visibleLots, selectedIds, setSelectedIds } = browser;
+
+  function selectVisibleLots(): void {
+    const ids = new Set([...selectedIds, ...visibleLots.map(({ id }) => id)]);
+    if (ids.size > MAX_LIBRARY_BATCH_SIZE)
+      showToast({
+        message: `Selected the first ${MAX_LIBRARY_BATCH_SIZE} lots`,
+      });
+    setSelectedIds(new Set([...ids].slice(0, MAX_LIBRARY_BATCH_SIZE)));
+  }
+
   return (
     <SectionHeading
       title={
@@ -48,11 +60,7 @@ export function SavedLotsHeading({
           variant="ghost"
           label="Select all"
           className="px-2"
-          onPress={() =>
-            setSelectedIds(
-              new Set([...selectedIds, ...visibleLots.map(({ id }) => id)]),
-            )
-          }
+          onPress={selectVisibleLots}
         />
       )}
     </SectionHeading>
