@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 
 import { chunkItems, getFirstItem } from "@lotwright/core/collections";
 import {
@@ -32,6 +33,11 @@ export type RowPatch<Name extends EntityName> = Partial<
 export type NewRow<Name extends EntityName> = RowPatch<Name> &
   Omit<EntityTable<Name>["$inferInsert"], ManagedField | DefaultedField<Name>>;
 
+export type RowUpdate<Name extends EntityName> = {
+  row: StoredRow<Name>;
+  patch: RowPatch<Name>;
+};
+
 /** A record of one written row. `fields` is null for an insert. */
 export type RowWrite = {
   entity: EntityName;
@@ -41,6 +47,7 @@ export type RowWrite = {
 
 // Keeps a statement under PostgreSQL's limit of 65,535 parameters.
 const INSERT_CHUNK_SIZE = 500;
+const UPDATE_CHUNK_SIZE = 1000;
 
 /** Writes synced rows inside `runWrite`, giving each write the next version. */
 export class CompanyWriter extends CompanyReader {
@@ -122,6 +129,34 @@ export class CompanyWriter extends CompanyReader {
     return updatedRow;
   }
 
+  /** Like `updateRow` for distinct rows, with one statement per chunk. */
+  async updateRows<Name extends EntityName>(
+    entity: Name,
+    updates: RowUpdate<Name>[],
+  ): Promise<void> {
+    for (const chunk of chunkItems(updates, UPDATE_CHUNK_SIZE)) {
+      const writtenFields = new Set(["version", "updatedAt", "fieldStamps"]);
+      const updatedRows: StoredRow[] = [];
+      for (const { row, patch } of chunk) {
+        const changedValues = pickChangedValues(row, patch);
+        const fields = Object.keys(changedValues);
+        if (fields.length === 0) continue;
+
+        const stamps = this.stampFields(fields, row.fieldStamps);
+        const updatedRow = { ...row, ...changedValues, ...stamps };
+        const scopes = [
+          getRecordScope({ entity, row }),
+          getRecordScope({ entity, row: updatedRow }),
+        ];
+        this.writes.push({ entity, scopes, fields });
+        updatedRows.push(updatedRow);
+        for (const field of fields) writtenFields.add(field);
+      }
+      if (updatedRows.length > 0)
+        await this.writeFields(entity, updatedRows, [...writtenFields]);
+    }
+  }
+
   /** Turns `row` into a tombstone. Deleting a tombstone changes nothing. */
   deleteRow<Name extends EntityName>(
     entity: Name,
@@ -130,6 +165,30 @@ export class CompanyWriter extends CompanyReader {
     return this.updateRow<EntityName>(entity, row, {
       deletedAt: row.deletedAt ?? this.timestamp,
     });
+  }
+
+  /** Sends `fields` of all `rows` as one JSON parameter, which PostgreSQL casts to the column types. */
+  private async writeFields(
+    entity: EntityName,
+    rows: Record<string, unknown>[],
+    fields: string[],
+  ): Promise<void> {
+    const table = getEntityTable(entity);
+    const columns = fields.map(field => ({ field, name: toSnakeCase(field) }));
+    const records = rows.map(row => ({
+      id: row.id,
+      ...Object.fromEntries(
+        columns.map(({ field, name }) => [name, row[field]]),
+      ),
+    }));
+    const assignments = columns.map(
+      ({ name }) =>
+        sql`${sql.identifier(name)} = source.${sql.identifier(name)}`,
+    );
+    await this.database.execute(sql`
+      update ${table} set ${sql.join(assignments, sql`, `)}
+      from json_populate_recordset(null::${table}, ${JSON.stringify(records)}) as source
+      where ${table.id} = source.id`);
   }
 
   private stampFields(
