@@ -5,6 +5,7 @@ export function drawScaledSource(
   source: CanvasImageSource,
   size: Size,
   maxEdge: number,
+  quality: ImageSmoothingQuality = "high",
 ): OffscreenCanvasRenderingContext2D {
   const scale = Math.min(1, maxEdge / Math.max(size.width, size.height));
   const width = Math.max(1, Math.round(size.width * scale));
@@ -16,7 +17,7 @@ export function drawScaledSource(
 
   context.fillStyle = "white";
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = "high";
+  context.imageSmoothingQuality = quality;
   context.drawImage(source, 0, 0, width, height);
   return context;
 }

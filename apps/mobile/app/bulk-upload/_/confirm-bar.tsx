@@ -47,7 +47,7 @@ export function ConfirmBar({
   }
 
   return (
-    <ActionBar className="flex-col items-stretch tablet:flex-row tablet:items-center tablet:justify-end tablet:gap-4">
+    <ActionBar className="flex-col items-stretch desktop:flex-row desktop:items-center desktop:justify-end desktop:gap-4">
       {pendingCount > 0 && (
         <Text
           variant="caption"
@@ -63,7 +63,7 @@ export function ConfirmBar({
             label: "Show",
             onPress: () => onShowGroup(oversizedGroup.id),
           }}
-          className="tablet:flex-1"
+          className="desktop:flex-1"
         />
       )}
       <Button

@@ -64,6 +64,7 @@ export async function confirmUpload(
       saveProgress: { savedCount: savedIds.length, totalCount: photos.length },
     });
   reportProgress();
+  draft.scanner.stopScanning();
   resetUploadTotal(draft.auctionId);
   const allowInterruption = preventInterruption();
   try {
