@@ -14,6 +14,12 @@ const RESOURCE_FACTORIES: Record<
   string,
   (inputs: RouteInputs) => Promise<string | undefined>
 > = {
+  "saved-photo": async inputs =>
+    (
+      await inputs.admin.api.savedPhoto.create({
+        savedLotId: await inputs.getResourceId("saved-lot"),
+      })
+    ).id,
   photo: async inputs =>
     (await uploadTestPhoto(inputs.admin, await inputs.getResourceId("lot"))).id,
 };
@@ -34,7 +40,7 @@ function getResourceName(
   route: ContractRoute,
   field: string,
 ): string | undefined {
-  if (field === "id") return route.name.match(/([\w-]+)s\/\{id\}/)?.[1];
+  if (field === "id") return route.name.match(/([\w-]+)s(?:\/\{id\}|$)/)?.[1];
   return field
     .match(/^(.+)Ids?$/)?.[1]
     ?.replace(/[A-Z]/g, "-$&")

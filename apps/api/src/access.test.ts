@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, expect, test } from "vitest";
 
 import { createApiClient } from "@lotwright/core/api-client";
 import { buildMediaPath } from "@lotwright/core/media";
@@ -51,43 +51,45 @@ test("only the health check and the ways to sign in are public", () => {
   ]);
 });
 
-describe.each(CONTRACT_ROUTES.filter(route => route.permission !== "public"))(
-  "$name",
-  route => {
-    async function prepareCall(role) {
-      const [admin, caller] = await createTeam(server, ["admin", role]);
-      const inputs = new RouteInputs(admin);
-      const input = await inputs.buildInput(route);
-      return { admin, caller, input, hasRowIds: inputs.idsByResource.size > 0 };
+test.each(CONTRACT_ROUTES.filter(route => route.permission !== "public"))(
+  "$name admits only its company's permitted roles",
+  async route => {
+    const [owner, removedAdmin, ...colleagues] = await createTeam(server, [
+      "admin",
+      "admin",
+      ...roleSchema.options,
+    ]);
+    const [outsider] = await createTeam(server, ["admin"]);
+    await owner.api.team.removeMember({ id: removedAdmin.member.id });
+    const inputs = new RouteInputs(owner);
+    const input = await inputs.buildInput(route);
+
+    async function expectStatus(callerName, api, expectedStatuses) {
+      const { status, body } = await callRoute(route, api, input);
+      expect(status, `${callerName}: ${body}`).toBeOneOf(expectedStatuses);
+      return body;
     }
 
-    test.each(roleSchema.options)(
-      "follows the role table for %s",
-      async role => {
-        const { caller, input } = await prepareCall(role);
-        const { status, body } = await callRoute(route, caller.api, input);
-        expect(status, body).toBeOneOf(
-          hasPermission(role, route.permission) ? PERMITTED_STATUSES : [403],
-        );
-      },
+    await expectStatus(
+      "anonymous",
+      createApiClient({ baseUrl: server.url }),
+      [401],
     );
-
-    test("refuses a removed member and an anonymous caller", async () => {
-      const { admin, caller, input } = await prepareCall("admin");
-      await admin.api.team.removeMember({ id: caller.member.id });
-      for (const api of [caller.api, createApiClient({ baseUrl: server.url })])
-        expect(await callRoute(route, api, input)).toMatchObject({
-          status: 401,
-        });
-    });
-
-    test("reveals nothing to another company", async () => {
-      const { admin, input, hasRowIds } = await prepareCall("admin");
-      const [outsider] = await createTeam(server, ["admin"]);
-      const { status, body } = await callRoute(route, outsider.api, input);
-      expect(status, body).toBeOneOf(hasRowIds ? [404] : PERMITTED_STATUSES);
-      expect(body).not.toContain(admin.member.companyId);
-    });
+    await expectStatus("removed", removedAdmin.api, [401]);
+    const outsiderBody = await expectStatus(
+      "outsider",
+      outsider.api,
+      inputs.idsByResource.size > 0 ? [404] : PERMITTED_STATUSES,
+    );
+    expect(outsiderBody).not.toContain(owner.member.companyId);
+    for (const { api, member } of colleagues)
+      await expectStatus(
+        member.role,
+        api,
+        hasPermission(member.role, route.permission)
+          ? PERMITTED_STATUSES
+          : [403],
+      );
   },
 );
 
