@@ -3,13 +3,15 @@ import { View } from "react-native";
 
 import type { Member } from "@lotwright/core/entities/member";
 import { Text } from "@/components/ui/text";
+import { getEngine } from "@/lib/session/workspace";
 import { MEMBER_COLORS } from "@/styles/tokens";
 
-export function getMemberColor({ id }: Member): string {
-  return (
-    MEMBER_COLORS[Number.parseInt(id.slice(-2), 16) % MEMBER_COLORS.length] ??
-    MEMBER_COLORS[0]
-  );
+/** Assigns colors in joining order, so that no two members of a small team share one. */
+export function getMemberColor({ id, invitedAt }: Member): string {
+  const joinIndex = getEngine()
+    .replica.listAllRows("member")
+    .filter(other => other.invitedAt + other.id < invitedAt + id).length;
+  return MEMBER_COLORS[joinIndex % MEMBER_COLORS.length] ?? MEMBER_COLORS[0];
 }
 
 function getInitials({ name, email }: Member): string {
