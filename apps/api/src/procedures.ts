@@ -70,6 +70,15 @@ async function findAppliedOutput(
   return validation.issues ? undefined : validation.value;
 }
 
+/** A role change can commit while a write waits for the company's lock. */
+async function getRoleAfterRequest(
+  { database, request }: RequestContext,
+  actor: Actor,
+): Promise<Actor["role"]> {
+  if (request.method === "GET") return actor.role;
+  return ((await findActorByRequest(database, request)) ?? actor).role;
+}
+
 export const publicProcedures = implement(contract).$context<RequestContext>();
 
 /**
@@ -90,7 +99,8 @@ export const memberProcedures = publicProcedures.use(
       )
         throw createApiError("FORBIDDEN");
       const result = await next({ context: memberContext });
-      return { ...result, output: redactResponse(actor.role, result.output) };
+      const role = await getRoleAfterRequest(context, actor);
+      return { ...result, output: redactResponse(role, result.output) };
     } catch (error) {
       if (!isApiError(error) || error.code !== "FORBIDDEN") throw error;
       // A write that was applied before a demotion must not be reported as refused.
