@@ -1,3 +1,4 @@
+import "./lib/configure-zod";
 import "./styles/global.css";
 
 import { registerRootComponent } from "expo";

@@ -10,9 +10,13 @@ import {
 
 export { expect };
 
-/** Records uncaught errors and requests that leave loopback. */
+/** Records uncaught errors, policy violations and requests that leave loopback. */
 function watchContext(context, problems) {
   context.on("weberror", webError => problems.push(webError.error().stack));
+  context.on("console", message => {
+    if (/Content.Security.Policy/i.test(message.text()))
+      problems.push(message.text());
+  });
   context.on("request", request => {
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith("http") && hostname !== "127.0.0.1")

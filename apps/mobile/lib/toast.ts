@@ -1,8 +1,6 @@
 import { useEffect } from "react";
 import { create } from "zustand";
 
-const DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
 const MAX_VISIBLE_TOASTS = 3;
 
 type ToastOptions = {
@@ -13,19 +11,26 @@ type ToastOptions = {
 
 export type Toast = ToastOptions & { id: number };
 
-export const useToastStore = create<{ toasts: Toast[]; isAtTop: boolean }>(
-  () => ({
-    toasts: [],
-    isAtTop: false,
-  }),
-);
+type ToastState = { toasts: Toast[]; topRequestCount: number };
+
+export const useToastStore = create<ToastState>(() => ({
+  toasts: [],
+  topRequestCount: 0,
+}));
+
+function changeTopRequestCount(delta: number): void {
+  useToastStore.setState(state => ({
+    topRequestCount: state.topRequestCount + delta,
+  }));
+}
 
 /** Shows only the newest toast, at the top, while the caller is mounted. */
-export function useToastsAtTop(): void {
+export function useToastsAtTop(isEnabled = true): void {
   useEffect(() => {
-    useToastStore.setState({ isAtTop: true });
-    return () => useToastStore.setState({ isAtTop: false });
-  }, []);
+    if (!isEnabled) return;
+    changeTopRequestCount(1);
+    return () => changeTopRequestCount(-1);
+  }, [isEnabled]);
 }
 
 let lastToastId = 0;
@@ -46,10 +51,6 @@ export function showToast(options: ToastOptions): void {
       { ...options, id },
     ].slice(-MAX_VISIBLE_TOASTS),
   }));
-  setTimeout(
-    () => dismissToast(id),
-    options.action || options.isError ? ACTION_DURATION_MS : DURATION_MS,
-  );
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {

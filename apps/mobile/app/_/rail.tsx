@@ -8,6 +8,7 @@ import { SyncStatus } from "@/components/sync/sync-status";
 import { Text } from "@/components/ui/text";
 import { useLayout } from "@/lib/theme/use-layout";
 
+import { ShortcutsButton } from "./shortcuts-button";
 import { TabButton } from "./tab-button";
 import { useTabItems } from "./tab-items";
 
@@ -43,6 +44,7 @@ export function Rail({ activeTabName }: { activeTabName?: string }): ReactNode {
         </View>
         {isDesktop && (
           <View className="px-3">
+            <ShortcutsButton />
             <SyncStatus colorClassName="text-white" />
           </View>
         )}

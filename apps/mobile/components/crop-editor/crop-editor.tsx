@@ -6,13 +6,14 @@ import { BlackScreen } from "@/components/layout/screen";
 import { EditedImage } from "@/components/photos/edited-image";
 import { Button, IconButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ShortcutList } from "@/components/ui/shortcut-list";
 import { Text } from "@/components/ui/text";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
 import { hasKnownSize, type ImageEdit } from "@/lib/photos/editable-image";
 import { useLayout } from "@/lib/theme/use-layout";
 import { useToastsAtTop } from "@/lib/toast";
 
-import { getEditShortcuts, ShortcutLegend } from "./crop-shortcuts";
+import { CROP_SHORTCUT_KEYS, getEditShortcuts } from "./crop-shortcuts";
 import { CropStage } from "./crop-stage";
 import { CropTools } from "./crop-tools";
 import { Filmstrip, type FilmstripProps } from "./filmstrip";
@@ -135,7 +136,7 @@ export function CropEditor({
             contentContainerClassName="gap-5 p-5"
           >
             {tools}
-            <ShortcutLegend />
+            <ShortcutList keysByDescription={CROP_SHORTCUT_KEYS} />
           </ScrollView>
         )}
       </View>

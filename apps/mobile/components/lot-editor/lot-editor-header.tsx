@@ -19,10 +19,12 @@ function SaveState({ lotId }: { lotId: string }): ReactNode {
     if (lotChanges.some(change => change.refusal)) return "Not saved";
     return isOnline ? "Saving" : "On device";
   });
+  // A label that does not fit wraps to a clipped second line.
   return (
-    <Text variant="caption" numberOfLines={1} className="flex-1">
-      {label}
-    </Text>
+    <View className="h-6 flex-1 flex-row flex-wrap items-center overflow-hidden">
+      <View className="h-6 w-px" />
+      <Text variant="caption">{label}</Text>
+    </View>
   );
 }
 

@@ -4,6 +4,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/theme/use-layout";
+import { useToastsAtTop } from "@/lib/toast";
 
 import { IconButton } from "./button";
 import { Overlay, OverlayTitle } from "./overlay";
@@ -29,6 +30,8 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const isSheet = useLayout() === "phone";
+  // A toast at the bottom would cover the sheet.
+  useToastsAtTop(isSheet);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   const maxHeight =

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,7 +14,23 @@ const BOTTOM_OFFSET = 124;
 /** Clears a screen's header. */
 const TOP_OFFSET = 64;
 
-function ToastItem({ id, message, isError, action }: Toast): ReactNode {
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 8000;
+
+function ToastItem({
+  id,
+  message,
+  isError,
+  action,
+  isHidden,
+}: Toast & { isHidden: boolean }): ReactNode {
+  const durationMs = action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  useEffect(() => {
+    const timer = setTimeout(() => dismissToast(id), durationMs);
+    return () => clearTimeout(timer);
+  }, [id, durationMs]);
+  if (isHidden) return null;
+
   return (
     <View
       role={isError ? "alert" : "status"}
@@ -50,7 +66,7 @@ function ToastItem({ id, message, isError, action }: Toast): ReactNode {
 export function ToastHost(): ReactNode {
   const toasts = useToastStore(state => state.toasts);
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const isAtTop = useToastStore(state => state.isAtTop);
+  const isAtTop = useToastStore(state => state.topRequestCount > 0);
   const insets = useSafeAreaInsets();
   const bottom = Math.max(keyboardHeight + 12, insets.bottom + BOTTOM_OFFSET);
 
@@ -61,8 +77,12 @@ export function ToastHost(): ReactNode {
       className="absolute inset-x-4 items-center gap-2 web:fixed"
       style={isAtTop ? { top: insets.top + TOP_OFFSET } : { bottom }}
     >
-      {(isAtTop ? toasts.slice(-1) : toasts).map(toast => (
-        <ToastItem key={toast.id} {...toast} />
+      {toasts.map(toast => (
+        <ToastItem
+          key={toast.id}
+          isHidden={isAtTop && toast !== toasts.at(-1)}
+          {...toast}
+        />
       ))}
     </View>
   );

@@ -7,6 +7,7 @@ import { createPersistedStore } from "@/lib/persisted-store";
 import { showSyncNotice } from "@/lib/sync/notices";
 import type { SyncNotice } from "@/lib/sync/sync-adapters";
 import { useToastStore } from "@/lib/toast";
+import { eraseVoiceBatches } from "@/lib/voice/use-voice-batch";
 
 import { deleteSecret, readSecret, writeSecret } from "./secret-storage";
 import { startWorkspace } from "./start-workspace";
@@ -84,13 +85,14 @@ export async function endSession(): Promise<void> {
   await closeWorkspace();
 }
 
-/** Signs out of a deleted account, and erases its rows, outbox and unsent photos. */
+/** Signs out of a deleted account, and erases what the device stored for it. */
 export async function eraseWorkspace(): Promise<void> {
   const { rowStorage, outboxStorage, fileStorage } = getEngine().adapters;
   await closeWorkspace();
 
   for (const scope of Object.keys(await rowStorage.loadCursors()))
     await rowStorage.saveRecords([], { scope, cursor: "", isReset: true });
+  await eraseVoiceBatches();
   const changes = await outboxStorage.loadChanges();
   for (const { id, entityId } of changes) {
     await fileStorage.removeFile(entityId);

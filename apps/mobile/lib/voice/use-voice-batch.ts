@@ -7,7 +7,7 @@ import { getWorkspace, useSessionStore } from "@/lib/session/workspace";
 import { useIsOnline } from "@/lib/sync/hooks";
 import { showToast } from "@/lib/toast";
 
-import { countUnconfirmedItems } from "./batch-state";
+import { type BatchState, countUnconfirmedItems } from "./batch-state";
 import { VoiceBatch } from "./voice-batch";
 
 const FORMAT_VERSION = 1;
@@ -25,15 +25,31 @@ function getKeyPrefix(): string {
   return `voice/v${FORMAT_VERSION}/${getWorkspace().session.member.id}/`;
 }
 
-/** True if any of the member's stored batches has rows or clips to confirm. */
-export async function hasUnconfirmedVoiceWork(): Promise<boolean> {
+async function loadStoredBatches(): Promise<
+  { key: string; state: BatchState }[]
+> {
   const keys = (await AsyncStorage.getAllKeys()).filter(key =>
     key.startsWith(getKeyPrefix()),
   );
   const entries = await AsyncStorage.multiGet(keys);
-  return entries.some(
-    ([, json]) => json && countUnconfirmedItems(JSON.parse(json)) > 0,
+  return entries.flatMap(([key, json]) =>
+    json ? [{ key, state: JSON.parse(json) }] : [],
   );
+}
+
+/** True if any of the member's stored batches has rows or clips to confirm. */
+export async function hasUnconfirmedVoiceWork(): Promise<boolean> {
+  const batches = await loadStoredBatches();
+  return batches.some(({ state }) => countUnconfirmedItems(state) > 0);
+}
+
+/** Deletes the member's stored batches and their clips. */
+export async function eraseVoiceBatches(): Promise<void> {
+  const { fileStorage } = getWorkspace().engine.adapters;
+  for (const { key, state } of await loadStoredBatches()) {
+    for (const fileId of state.fileIds) await fileStorage.removeFile(fileId);
+    await AsyncStorage.removeItem(key);
+  }
 }
 
 function openBatch(auctionId: string, lotId?: string): VoiceBatch {

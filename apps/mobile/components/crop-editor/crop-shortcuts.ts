@@ -1,8 +1,4 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
-
 import { CROP_SHAPES } from "@lotwright/core/crop/shapes";
-import { Text } from "@/components/ui/text";
 import type { Shortcuts } from "@/lib/device/use-shortcuts";
 
 import type { CropCommands } from "./use-crop-commands";
@@ -17,7 +13,7 @@ const ARROW_DELTAS = {
   ArrowDown: { x: 0, y: NUDGE_STEP },
 };
 
-const KEYS_BY_DESCRIPTION = {
+export const CROP_SHORTCUT_KEYS = {
   "Move the frame": "Arrows",
   "Resize the frame": "Shift Arrows",
   "Zoom in, out": "+ −",
@@ -54,26 +50,4 @@ export function getEditShortcuts(commands: CropCommands): Shortcuts {
   for (const [index, shape] of CROP_SHAPES.entries())
     shortcuts[index + 1] = () => commands.selectShape(shape);
   return shortcuts;
-}
-
-export function ShortcutLegend(): ReactNode {
-  return (
-    <View className="gap-1.5 border-line border-t pt-4">
-      {Object.entries(KEYS_BY_DESCRIPTION).map(([description, keys]) => (
-        <View key={description} className="flex-row items-center gap-1">
-          <Text variant="caption" className="flex-1">
-            {description}
-          </Text>
-          {keys.split(" ").map(key => (
-            <Text
-              key={key}
-              className="min-w-6 rounded-md bg-tint px-1.5 py-0.5 text-center font-semibold text-xs"
-            >
-              {key}
-            </Text>
-          ))}
-        </View>
-      ))}
-    </View>
-  );
 }
