@@ -1,6 +1,7 @@
 import type { Services } from "@/api/services";
 
 import { createConsoleMailService } from "./console-mail-service";
+import { createSampleLookupSource } from "./sample-lookup-source";
 import {
   addSampleFallback,
   createSampleSpeechService,
@@ -22,6 +23,15 @@ export function addStandIns(
     services.mail = createConsoleMailService();
     standInNotes.push(
       "mail is printed here, with its link; set SMTP_URL and MAIL_FROM to send it",
+    );
+  }
+  if (!services.lookup.book || !services.lookup.product) {
+    services.lookup = {
+      book: services.lookup.book ?? createSampleLookupSource(),
+      product: services.lookup.product ?? createSampleLookupSource(),
+    };
+    standInNotes.push(
+      "barcode lookup has sample records, such as 9780141439518; set BOOK_LOOKUP_URL and PRODUCT_LOOKUP_URL for real ones",
     );
   }
   if (!services.vision) {

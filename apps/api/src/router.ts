@@ -11,6 +11,7 @@ import {
   savedLotRouter,
   savedPhotoRouter,
 } from "./domains/library/router";
+import { lookupRouter } from "./domains/lookup/router";
 import { lotRouter } from "./domains/lots/router";
 import { markerRouter } from "./domains/markers/router";
 import { photoRouter } from "./domains/photos/router";
@@ -32,6 +33,7 @@ export const router = publicProcedures.router({
   describing: describingRouter,
   export: exportRouter,
   folder: folderRouter,
+  lookup: lookupRouter,
   lot: lotRouter,
   marker: markerRouter,
   photo: photoRouter,

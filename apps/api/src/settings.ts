@@ -28,6 +28,9 @@ const settingsSchema = z
       .enum(["debug", "info", "warn", "error", "silent"])
       .default("info"),
     MEDIA_DIR: z.string().default(".data/media"),
+    BOOK_LOOKUP_URL: httpUrlSchema.optional(),
+    PRODUCT_LOOKUP_URL: httpUrlSchema.optional(),
+    LOOKUP_TIMEOUT_SECONDS: z.coerce.number().positive().max(15).default(6),
     SMTP_URL: z
       .url({
         protocol: /^smtps?$/,

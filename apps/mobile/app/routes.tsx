@@ -10,20 +10,26 @@ import { AuctionScreen } from "./auction";
 import { AuctionsScreen } from "./auctions";
 import { BulkUploadScreen } from "./bulk-upload";
 import { CameraScreen } from "./camera";
+import { ConsignerScreen } from "./consigner";
+import { ConsignersScreen } from "./consigners";
+import { DeletedAuctionsScreen, DeletedLotsScreen } from "./deleted";
 import { ExportScreen } from "./export";
 import { ForgotPasswordScreen } from "./forgot-password";
 import { InviteScreen } from "./invite";
 import { AddFromLibraryScreen, LibraryScreen } from "./library";
 import { LotScreen } from "./lot";
+import { MergeScreen } from "./merge";
 import { PhotoEditorScreen } from "./photo-editor";
 import { PhotosScreen } from "./photos";
 import { ResetPasswordScreen } from "./reset-password";
 import { ReviewScreen } from "./review";
 import { SavedLotScreen } from "./saved-lot";
 import { SavedPhotoEditorScreen } from "./saved-photo-editor";
+import { ScannerScreen } from "./scanner";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { SignUpScreen } from "./sign-up";
+import { SplitScreen } from "./split";
 import { TeamScreen } from "./team";
 import { VoiceScreen } from "./voice";
 
@@ -65,6 +71,25 @@ export const RootStack = createNativeStackNavigator({
         Camera: { screen: CameraScreen, linking: "auction/:auctionId/camera" },
         Export: { screen: ExportScreen, linking: "auction/:auctionId/export" },
         Lot: { screen: LotScreen, linking: "auction/:auctionId/lot/:lotId" },
+        Split: {
+          screen: SplitScreen,
+          linking: "auction/:auctionId/split/:lotId",
+        },
+        Scanner: { screen: ScannerScreen, linking: "auction/:auctionId/scan" },
+        Consigners: {
+          screen: ConsignersScreen,
+          linking: "auction/:auctionId/consigners",
+        },
+        Consigner: {
+          screen: ConsignerScreen,
+          linking: "auction/:auctionId/consigner/:consignerId",
+        },
+        DeletedLots: {
+          screen: DeletedLotsScreen,
+          linking: "auction/:auctionId/deleted",
+        },
+        DeletedAuctions: { screen: DeletedAuctionsScreen, linking: "deleted" },
+        Merge: { screen: MergeScreen, linking: "merge/:auctionIds" },
         Review: {
           screen: ReviewScreen,
           linking: "auction/:auctionId/review/:lotId",

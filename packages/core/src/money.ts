@@ -33,8 +33,17 @@ export const currencySchema = z.enum(
   Object.keys(CURRENCY_SYMBOLS) as Currency[],
 );
 
+function groupThousands(amount: string): string {
+  return amount.replace(/\B(?=(\d{3})+\.)/g, ",");
+}
+
+/** Formats "1200.00" as "$1,200.00", for columns of amounts. */
+export function formatExactAmount(amount: string, currency: Currency): string {
+  return `${CURRENCY_SYMBOLS[currency]}${groupThousands(amount)}`;
+}
+
 function formatDigits(amount: string): string {
-  return amount.replace(/\B(?=(\d{3})+\.)/g, ",").replace(/\.00$/, "");
+  return groupThousands(amount).replace(/\.00$/, "");
 }
 
 /** Formats "1200.00" as "$1,200" and "12.50" as "$12.50". */

@@ -3,6 +3,10 @@ import { sendResetLinkJob } from "@/api/domains/accounts/password-reset";
 import { autoDescribeJob } from "@/api/domains/describing/auto-describe-job";
 import { describeLotsJob } from "@/api/domains/describing/describe-lots-job";
 import { attachUploadsJob } from "@/api/domains/library/attach-uploads-job";
+import {
+  deleteImagesJob,
+  purgeDeletedJob,
+} from "@/api/domains/purge/purge-job";
 import { pruneRecordsJob } from "@/api/domains/sync/prune-records-job";
 import { sendInviteJob } from "@/api/domains/team/send-invite-job";
 
@@ -12,8 +16,10 @@ export const JOBS: Job<never>[] = [
   attachUploadsJob,
   autoDescribeJob,
   deleteCompanyMediaJob,
+  deleteImagesJob,
   describeLotsJob,
   pruneRecordsJob,
+  purgeDeletedJob,
   sendInviteJob,
   sendResetLinkJob,
 ];

@@ -2,6 +2,7 @@ import { type Logger, pino } from "pino";
 
 import type { Settings } from "@/api/settings";
 
+import { createLookupSources, type LookupSources } from "./lookup";
 import type { MailService } from "./mail/mail-service";
 import { createSmtpMailService } from "./mail/smtp-mail-service";
 import { createDiskMediaStore } from "./media/disk-media-store";
@@ -16,6 +17,7 @@ import type { VisionService } from "./vision/vision-service";
 export type Services = {
   settings: Settings;
   logger: Logger;
+  lookup: LookupSources;
   mail: MailService | null;
   media: MediaStore;
   speech: SpeechService;
@@ -28,6 +30,7 @@ export function createServices(settings: Settings): Services {
   return {
     settings,
     logger,
+    lookup: createLookupSources(settings),
     mail:
       settings.SMTP_URL && settings.MAIL_FROM
         ? createSmtpMailService(settings.SMTP_URL, settings.MAIL_FROM)

@@ -19,6 +19,7 @@ const FULL_WINDOW_SCREENS = [
   "PhotoEditor",
   "Review",
   "SavedPhotoEditor",
+  "Scanner",
 ];
 
 /** Surrounds the stack with the rail, and hosts dialogs and toasts above it. */

@@ -12,6 +12,7 @@ import { AuctionHeader } from "./_/auction-header";
 import { AuctionToolbar, CameraButton } from "./_/auction-toolbar";
 import { LotBrowser } from "./_/lot-browser";
 import { LotPane } from "./_/lot-pane";
+import { MovedLots } from "./_/moved-lots";
 import { NewLotButton } from "./_/new-lot-button";
 import { SelectionBar } from "./_/selection-bar";
 import { usePaneLotId } from "./_/use-pane-lot-id";
@@ -37,7 +38,11 @@ export function AuctionScreen({
             )}
             <View className="flex-1 flex-row gap-4">
               <View className={paneLotId ? "w-[38%] max-w-md" : "flex-1"}>
-                <LotBrowser auctionId={auctionId} activeLotId={paneLotId} />
+                {auction.status === "merged" ? (
+                  <MovedLots auction={auction} />
+                ) : (
+                  <LotBrowser auctionId={auctionId} activeLotId={paneLotId} />
+                )}
               </View>
               {paneLotId ? <LotPane lotId={paneLotId} /> : null}
             </View>

@@ -8,12 +8,14 @@ import { UnavailableState } from "@/components/layout/unavailable-screen";
 import { SyncStatus } from "@/components/sync/sync-status";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Menu } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import { useCompany, usePermission } from "@/lib/session/hooks";
 import { useAllRows, useCompanyScopeStatus } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { AuctionBrowser } from "./_/auction-browser";
+import { MergeSelectionHeader } from "./_/merge-selection-header";
 
 function NoAuctions({ onCreate }: { onCreate: () => void }): ReactNode {
   const status = useCompanyScopeStatus();
@@ -50,31 +52,60 @@ export function AuctionsScreen(): ReactNode {
   const auctions = useAllRows("auction");
   const canManage = usePermission("auction.manage");
   const [isFormOpen, setIsFormOpen] = useState(false);
+  const [mergeIds, setMergeIds] = useState<string[] | null>(null);
 
   return (
     <Screen>
-      <TabHeader
-        title="Auctions"
-        subtitle={
-          layout === "desktop" ? (
-            <Text variant="caption">{company?.name}</Text>
-          ) : (
-            <SyncStatus />
-          )
-        }
-      >
-        {canManage && (
-          <Button
-            variant="primary"
-            icon="plus"
-            label="New auction"
-            isIconOnly={layout === "phone"}
-            onPress={() => setIsFormOpen(true)}
-          />
-        )}
-      </TabHeader>
+      {mergeIds ? (
+        <MergeSelectionHeader
+          selectedIds={mergeIds}
+          onClose={() => setMergeIds(null)}
+        />
+      ) : (
+        <TabHeader
+          title="Auctions"
+          subtitle={
+            layout === "desktop" ? (
+              <Text variant="caption">{company?.name}</Text>
+            ) : (
+              <SyncStatus />
+            )
+          }
+        >
+          {canManage && (
+            <Menu
+              label="More for auctions"
+              actions={[
+                {
+                  icon: "merge",
+                  label: "Merge auctions",
+                  onPress: () => setMergeIds([]),
+                },
+                {
+                  icon: "archive-restore",
+                  label: "Deleted auctions",
+                  onPress: () => navigation.navigate("DeletedAuctions"),
+                },
+              ]}
+            />
+          )}
+          {canManage && (
+            <Button
+              variant="primary"
+              icon="plus"
+              label="New auction"
+              isIconOnly={layout === "phone"}
+              onPress={() => setIsFormOpen(true)}
+            />
+          )}
+        </TabHeader>
+      )}
       {auctions.length > 0 ? (
-        <AuctionBrowser auctions={auctions} />
+        <AuctionBrowser
+          auctions={auctions}
+          selectedIds={mergeIds}
+          onSelectionChange={setMergeIds}
+        />
       ) : (
         <NoAuctions onCreate={() => setIsFormOpen(true)} />
       )}

@@ -29,6 +29,8 @@ export type ViewfinderHandle = { takePhoto(): Promise<LocalPhoto> };
 
 export type ViewfinderProps = CameraSettings & {
   ref?: Ref<ViewfinderHandle>;
+  /** Keeps the light on continuously. */
+  isTorchOn?: boolean;
   barcodeScanning?: BarcodeScanning;
   /** Must keep its identity between renders. */
   onStateChange: (state: CameraState) => void;

@@ -19,6 +19,7 @@ export function Viewfinder({
   ref,
   facing,
   isFlashOn,
+  isTorchOn = false,
   zoom,
   barcodeScanning,
   onStateChange,
@@ -63,6 +64,7 @@ export function Viewfinder({
       ref={cameraRef}
       facing={facing}
       flash={isFlashOn ? "on" : "off"}
+      enableTorch={isTorchOn}
       zoom={zoom}
       ratio="4:3"
       barcodeScannerSettings={{ barcodeTypes: barcodeScanning?.formats ?? [] }}

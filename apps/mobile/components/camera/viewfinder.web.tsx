@@ -44,6 +44,7 @@ export function Viewfinder({
   ref,
   facing,
   isFlashOn,
+  isTorchOn = false,
   zoom,
   barcodeScanning,
   onStateChange,
@@ -95,7 +96,7 @@ export function Viewfinder({
     if (!hasTorch && !zoomRange) return;
 
     const constraints = {
-      ...(hasTorch && { torch: isFlashOn }),
+      ...(hasTorch && { torch: isFlashOn || isTorchOn }),
       ...(zoomRange && {
         zoom: zoomRange.min + zoom * (zoomRange.max - zoomRange.min),
       }),
@@ -103,7 +104,7 @@ export function Viewfinder({
     void activeTrack.applyConstraints({
       advanced: [constraints as MediaTrackConstraintSet],
     });
-  }, [activeTrack, isFlashOn, zoom]);
+  }, [activeTrack, isFlashOn, isTorchOn, zoom]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {

@@ -28,7 +28,7 @@ export function DescribeButton({ lot }: { lot: Lot }): ReactNode {
       disabled={!isOnline}
       isLoading={isOnline && progressLabel !== undefined}
       onPress={describeLot}
-      className="grow"
+      className="shrink grow"
     />
   );
 }

@@ -13,6 +13,7 @@ import { LotNotices } from "./lot-notices";
 import { LotToolbar } from "./lot-toolbar";
 import { PhotoPreloader } from "./photo-preloader";
 import { PhotoStrip } from "./photo-strip";
+import { ResultFields } from "./result-fields";
 import { useLotStepper } from "./use-lot-stepper";
 
 type LotEditorProps = {
@@ -48,6 +49,7 @@ export function LotEditor({
         <LotNotices lot={lot} />
         <TextFields lot={lot} />
         <MainFields lot={lot} />
+        <ResultFields lot={lot} />
         <MoreDetails lot={lot} />
       </ScreenScrollView>
       {canEdit && (

@@ -50,6 +50,7 @@ export const LOT_FIELD_CODECS = {
   estimateLow: AMOUNT,
   estimateHigh: AMOUNT,
   reserve: AMOUNT,
+  hammerPrice: AMOUNT,
   barcode: CODE,
   condition: PROSE,
   dimensions: PROSE,
@@ -87,6 +88,7 @@ export function saveLotText(
   if (patch.lotNumber && findLotByNumber(lot.auctionId, patch.lotNumber))
     return createApiError("LOT_NUMBER_USED").message;
 
+  if (patch.hammerPrice && lot.saleResult === null) patch.saleResult = "sold";
   void updateLot(lot, patch);
   return undefined;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import type { Lot } from "@lotwright/core/entities/lot";
@@ -12,6 +13,7 @@ export function LotMenu({
   lot: Lot;
   onDeleted?: () => void;
 }): ReactNode {
+  const navigation = useNavigation();
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
 
   function deleteAndLeave(): void {
@@ -23,6 +25,15 @@ export function LotMenu({
     <Menu
       label="Lot actions"
       actions={[
+        canEdit && {
+          icon: "split",
+          label: "Split lot",
+          onPress: () =>
+            navigation.navigate("Split", {
+              auctionId: lot.auctionId,
+              lotId: lot.id,
+            }),
+        },
         canEdit && {
           icon: "trash-2",
           label: "Delete lot",

@@ -4,7 +4,6 @@ import {
   Gesture,
   GestureDetector,
   type PanGesture,
-  PointerType,
 } from "react-native-gesture-handler";
 import Animated, {
   type SharedValue,
@@ -15,11 +14,10 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { clampValue } from "@lotwright/core/crop/frame";
+import { composeDragGesture } from "@/lib/device/drag-gesture";
 import { playHapticTick } from "@/lib/device/haptics";
 import { useTouchScrollLock } from "@/lib/device/use-touch-scroll-lock";
 
-const LONG_PRESS_MS = 300;
-const MOUSE_DRAG_DISTANCE = 6;
 const SHIFT_DURATION_MS = 150;
 
 export type DragState = {
@@ -84,15 +82,7 @@ export function SortableItem({
       });
   }
 
-  const gesture = Gesture.Race(
-    createDragGesture().activateAfterLongPress(LONG_PRESS_MS),
-    createDragGesture()
-      .minDistance(MOUSE_DRAG_DISTANCE)
-      .onTouchesDown(({ pointerType }, stateManager) => {
-        "worklet";
-        if (pointerType !== PointerType.MOUSE) stateManager.fail();
-      }),
-  );
+  const gesture = composeDragGesture(createDragGesture);
 
   const style = useAnimatedStyle(() => {
     const state = drag.get();

@@ -18,6 +18,7 @@ export function DictateButton({ lot }: { lot: Lot }): ReactNode {
       <Button
         icon="mic"
         label={`Dictate${suffix}`}
+        isIconOnly={suffix === ""}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

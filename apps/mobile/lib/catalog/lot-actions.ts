@@ -1,4 +1,5 @@
 import { deriveAuthorshipPatch } from "@lotwright/core/authorship";
+import { resolveLotDefaults } from "@lotwright/core/entities/auction";
 import type { Lot } from "@lotwright/core/entities/lot";
 import {
   advanceNextLotNumber,
@@ -40,10 +41,14 @@ export function createLot(
   const fallback = isProvisional
     ? { fallbackLotNumber: advanceNextLotNumber(1, lotNumber) }
     : {};
+  const auction = getEngine().replica.findRow("auction", auctionId);
   return getEngine().mutations.createRow(
     "lot",
     { ...fields, auctionId, lotNumber, ...fallback },
-    { sortKey: getLotSortKey(lotNumber) },
+    {
+      sortKey: getLotSortKey(lotNumber),
+      ...(auction && resolveLotDefaults(auction, fields)),
+    },
   );
 }
 

@@ -102,6 +102,12 @@ export class Replica {
     ) as readonly Row<Name>[];
   }
 
+  /** Lists the entity's tombstones. The array is not memoized. */
+  listDeletedRows<Name extends EntityName>(entity: Name): Row<Name>[] {
+    const rows = [...this.tables[entity].visibleRows.values()];
+    return rows.filter(row => row.deletedAt) as Row<Name>[];
+  }
+
   /** Lists the records of `scope` that were confirmed after `revision`. */
   listRecordsSince(scope: string, revision: number): EntityRecord[] {
     return ENTITY_NAMES.flatMap(entity =>

@@ -15,6 +15,7 @@ import {
   savedLotContract,
   savedPhotoContract,
 } from "./library";
+import { lookupContract } from "./lookup";
 import { lotContract } from "./lots";
 import { markerContract } from "./markers";
 import { photoContract } from "./photos";
@@ -36,6 +37,7 @@ export const contract = {
   describing: describingContract,
   export: exportContract,
   folder: folderContract,
+  lookup: lookupContract,
   lot: lotContract,
   marker: markerContract,
   photo: photoContract,

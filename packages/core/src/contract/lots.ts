@@ -2,7 +2,9 @@ import { z } from "zod";
 
 import { idSchema } from "../entities/base";
 import { lotFieldsSchema, lotSchema } from "../entities/lot";
+import { MAX_PHOTOS_PER_LOT } from "../entities/photo";
 import { lotNumberSchema, MAX_SEQUENTIAL_LOT_NUMBER } from "../lot-number";
+import { MAX_SPLIT_PARTS, MIN_SPLIT_PARTS } from "../split";
 import {
   createListSchema,
   createPatchResultSchema,
@@ -29,6 +31,15 @@ const createLotSchema = lotFieldsSchema.partial().extend({
 const dismissalsSchema = z.object({
   renumberedFrom: z.null(),
   aiSuggestion: z.null(),
+});
+
+const PART_COUNT_MESSAGE = `Split a lot into ${MIN_SPLIT_PARTS} to ${MAX_SPLIT_PARTS} parts`;
+
+const splitLotSchema = idInputSchema.extend({
+  parts: z
+    .array(z.object({ photoIds: z.array(idSchema).max(MAX_PHOTOS_PER_LOT) }))
+    .min(MIN_SPLIT_PARTS, PART_COUNT_MESSAGE)
+    .max(MAX_SPLIT_PARTS, PART_COUNT_MESSAGE),
 });
 
 export const lotContract = {
@@ -62,6 +73,12 @@ export const lotContract = {
   })
     .input(idInputSchema)
     .output(lotSchema),
+  split: defineRoute("POST", "/lots/{id}/split", {
+    permission: "lot.edit",
+    summary: "Split a lot into lettered parts, of which it becomes the first",
+  })
+    .input(splitLotSchema)
+    .output(createListSchema(lotSchema)),
   restore: defineRoute("POST", "/lots/{id}/restore", {
     permission: "lot.edit",
     summary: "Restore a deleted lot, optionally under another number",

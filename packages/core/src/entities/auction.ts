@@ -1,9 +1,11 @@
 import { z } from "zod";
 
 import { imageReferenceSchema } from "../media";
+import { amountSchema } from "../money";
 import { createTextSchema } from "../text";
 import { idSchema, syncedRowSchema } from "./base";
 import { aiInstructionsSchema } from "./company";
+import type { Lot } from "./lot";
 
 /** The statuses that a user sets; "merged" results only from a merge. */
 export const EDITABLE_AUCTION_STATUSES = ["draft", "live", "closed"] as const;
@@ -26,6 +28,8 @@ export const auctionFieldsSchema = z.object({
   aiInstructions: aiInstructionsSchema,
   isAutoDescribeEnabled: z.boolean(),
   assignedMemberIds: z.array(idSchema).max(500),
+  defaultConsignerId: idSchema.nullable(),
+  defaultStartingBid: amountSchema.nullable(),
 });
 export type AuctionFields = z.infer<typeof auctionFieldsSchema>;
 
@@ -35,6 +39,8 @@ export const auctionSchema = syncedRowSchema.extend({
   status: z.enum(AUCTION_STATUSES),
   source: z.enum(["manual", "hibid", "liveauctioneers"]),
   externalId: z.string().nullable(),
+  /** The auction that received the lots of a merged one. */
+  mergedIntoId: z.string().nullable(),
   nextLotNumber: z.int(),
   lotCount: z.int(),
   coverPhotos: z.array(imageReferenceSchema),
@@ -60,6 +66,9 @@ export const AUCTION_DEFAULTS = {
   assignedMemberIds: [],
   source: "manual",
   externalId: null,
+  mergedIntoId: null,
+  defaultConsignerId: null,
+  defaultStartingBid: null,
   nextLotNumber: 1,
   lotCount: 0,
   coverPhotos: [],
@@ -67,4 +76,17 @@ export const AUCTION_DEFAULTS = {
 
 export function isAuctionOpen({ status }: Auction): boolean {
   return status === "draft" || status === "live";
+}
+
+type DefaultedLotFields = Pick<Lot, "consignerId" | "startingBid">;
+
+/** Returns a new lot's own values, or the auction's defaults for those that it omits. */
+export function resolveLotDefaults(
+  auction: Auction,
+  {
+    consignerId = auction.defaultConsignerId,
+    startingBid = auction.defaultStartingBid,
+  }: Partial<DefaultedLotFields>,
+): DefaultedLotFields {
+  return { consignerId, startingBid };
 }

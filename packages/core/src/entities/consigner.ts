@@ -3,15 +3,18 @@ import { z } from "zod";
 import { createTextSchema } from "../text";
 import { syncedRowSchema } from "./base";
 
+export const MAX_CONSIGNER_CODE_LENGTH = 20;
+export const MAX_CONSIGNER_NOTE_LENGTH = 2000;
+
 const COMMISSION_MESSAGE = "Enter a commission from 0 to 100";
 
 export const consignerFieldsSchema = z.object({
   name: createTextSchema("The name", 120).trim().min(1, "Enter a name"),
-  code: createTextSchema("The code", 20)
+  code: createTextSchema("The code", MAX_CONSIGNER_CODE_LENGTH)
     .trim()
     .toUpperCase()
     .min(1, "Enter a code"),
-  note: createTextSchema("The contact note", 2000),
+  note: createTextSchema("The contact note", MAX_CONSIGNER_NOTE_LENGTH),
   commissionPct: z
     .string(COMMISSION_MESSAGE)
     .trim()

@@ -17,6 +17,8 @@ export const catalogTextSchema = z.object({
 });
 export type CatalogText = z.infer<typeof catalogTextSchema>;
 
+export const barcodeSchema = createTextSchema("The barcode", 80).trim();
+
 const QUANTITY_MESSAGE = "Enter a quantity from 1 to 1,000,000";
 
 export const lotFieldsSchema = z.object({
@@ -32,7 +34,7 @@ export const lotFieldsSchema = z.object({
   estimateHigh: amountSchema.nullable(),
   reserve: amountSchema.nullable(),
   isPricedPerItem: z.boolean(),
-  barcode: createTextSchema("The barcode", 80).trim().nullable(),
+  barcode: barcodeSchema.nullable(),
   barcodeType: z.enum(["upc", "ean", "isbn", "custom"]).nullable(),
   consignerId: idSchema.nullable(),
   condition: createTextSchema("The condition", 1000),
@@ -51,6 +53,8 @@ export const lotSchema = syncedRowSchema.extend({
   sortKey: z.int(),
   /** The provisional number that the lot lost to a colleague's lot. */
   renumberedFrom: z.string().nullable(),
+  /** The auction and number that the lot had before each merge, oldest first. */
+  origins: z.array(z.object({ auctionId: z.string(), lotNumber: z.string() })),
   aiStatus: z.enum(["none", "queued", "running", "done", "failed"]),
   aiError: z.string().nullable(),
   /** The fields whose current text the model wrote. */
@@ -90,6 +94,7 @@ export const LOT_DEFAULTS = {
   hammerPrice: null,
   isApproved: false,
   renumberedFrom: null,
+  origins: [],
   aiStatus: "none",
   aiError: null,
   aiFields: [],
@@ -109,4 +114,14 @@ export function compareLots(
 
 export function isDescriptionPending(lot: Lot): boolean {
   return lot.aiStatus === "queued" || lot.aiStatus === "running";
+}
+
+const SALE_RESULT_LABELS = {
+  sold: "Sold",
+  unsold: "Unsold",
+  pending: "Pending",
+};
+
+export function formatSaleResult(saleResult: Lot["saleResult"]): string {
+  return saleResult ? SALE_RESULT_LABELS[saleResult] : "No result";
 }

@@ -5,6 +5,7 @@ import {
   index,
   integer,
   jsonb,
+  numeric,
   pgTable,
   text,
   uuid,
@@ -16,7 +17,7 @@ import {
 } from "@lotwright/core/entities/auction";
 
 import { companyRowColumns } from "./accounts";
-import { buildEnumCheck, creationColumns } from "./columns";
+import { buildEnumCheck, creationColumns, MONEY } from "./columns";
 
 export const auctions = pgTable(
   "auctions",
@@ -33,6 +34,9 @@ export const auctions = pgTable(
     assignedMemberIds: uuid().array().notNull(),
     source: text().$type<Auction["source"]>().notNull(),
     externalId: text(),
+    mergedIntoId: uuid(),
+    defaultConsignerId: uuid(),
+    defaultStartingBid: numeric(MONEY),
     nextLotNumber: integer().notNull(),
     lotCount: integer().notNull(),
     coverPhotos: jsonb().$type<Auction["coverPhotos"]>().notNull(),

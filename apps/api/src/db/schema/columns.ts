@@ -7,6 +7,8 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+export const MONEY = { precision: 12, scale: 2 };
+
 /** A timestamptz that is read and written as an ISO 8601 string. */
 export const isoTimestamp = customType<{ data: string; driverData: string }>({
   dataType: () => "timestamp with time zone",

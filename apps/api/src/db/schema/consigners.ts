@@ -6,6 +6,7 @@ import {
   pgTable,
   text,
   uniqueIndex,
+  uuid,
 } from "drizzle-orm/pg-core";
 
 import { auctionRowColumns } from "./auctions";
@@ -18,6 +19,8 @@ export const consigners = pgTable(
     code: text().notNull(),
     note: text().notNull(),
     commissionPct: numeric({ precision: 5, scale: 2 }),
+    /** The consigner that replaced this duplicate in a merge. Not synced. */
+    mergedIntoId: uuid(),
   },
   table => [
     index("consigners_pull_index").on(table.auctionId, table.version),

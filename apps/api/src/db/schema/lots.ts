@@ -20,9 +20,8 @@ import type {
 } from "@lotwright/core/entities/lot";
 
 import { auctionRowColumns } from "./auctions";
+import { MONEY } from "./columns";
 import { consigners } from "./consigners";
-
-const MONEY = { precision: 12, scale: 2 };
 
 /** The columns that lots and saved lots share. */
 export const snapshotColumns = {
@@ -46,6 +45,7 @@ export const lots = pgTable(
     lotNumber: text().notNull(),
     sortKey: bigint({ mode: "number" }).notNull(),
     renumberedFrom: text(),
+    origins: jsonb().$type<Lot["origins"]>().notNull().default([]),
     ...snapshotColumns,
     reserve: numeric(MONEY),
     consignerId: uuid().references(() => consigners.id, {

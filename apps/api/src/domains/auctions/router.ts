@@ -1,9 +1,12 @@
 import { createApiError } from "@lotwright/core/errors";
 import { hasPermission } from "@lotwright/core/permissions";
 import { recordConflicts } from "@/api/db/conflicts";
+import { resolveConsignerId } from "@/api/domains/consigners/queries";
 import { paginateItems } from "@/api/http/pagination";
 import { memberProcedures } from "@/api/procedures";
 
+import { getMergeSources, mergeAuctions } from "./merge";
+import { listConsignerConflicts } from "./merge-consigners";
 import { getWritableAuction } from "./writable-auction";
 
 const procedures = memberProcedures.auction;
@@ -34,6 +37,11 @@ export const auctionRouter = {
         )
           throw createApiError("FORBIDDEN");
         const auction = await getWritableAuction(writer, id);
+        patch.defaultConsignerId &&= await resolveConsignerId(
+          writer,
+          patch.defaultConsignerId,
+          id,
+        );
         const conflicts = await recordConflicts(
           writer,
           auction,
@@ -54,6 +62,19 @@ export const auctionRouter = {
       });
       return writer.deleteRow("auction", auction);
     }),
+  ),
+
+  previewMerge: procedures.previewMerge.handler(
+    async ({ context: { reader }, input }) => {
+      await getMergeSources(reader, input.auctionIds);
+      return {
+        conflicts: await listConsignerConflicts(reader, input.auctionIds),
+      };
+    },
+  ),
+
+  merge: procedures.merge.handler(({ context, input }) =>
+    context.runWrite(writer => mergeAuctions(writer, input)),
   ),
 
   restore: procedures.restore.handler(({ context, input }) =>

@@ -43,9 +43,13 @@ export async function copyToAuction(
 
   return copier.commitWrite(async writer => {
     const auction = await getWritableAuction(writer, auctionId);
+    const pricedLots = newLots.map(lot => ({
+      ...lot,
+      startingBid: lot.startingBid ?? auction.defaultStartingBid,
+    }));
     const lots = await writer.insertRows(
       "lot",
-      await assignNextLotNumbers(writer, auction, newLots),
+      await assignNextLotNumbers(writer, auction, pricedLots),
     );
     await writer.insertRows("photo", newPhotos);
     for (const savedLot of await writer.getRows("savedLot", savedLotIds))

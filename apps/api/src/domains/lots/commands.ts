@@ -1,5 +1,6 @@
 import { deriveAuthorshipPatch } from "@lotwright/core/authorship";
 import type { ApiInputs, ApiOutputs } from "@lotwright/core/contract";
+import { resolveLotDefaults } from "@lotwright/core/entities/auction";
 import type { Lot } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
 import { getEstimateError } from "@lotwright/core/money";
@@ -7,6 +8,7 @@ import type { CompanyWriter } from "@/api/db/company-writer";
 import { recordConflicts } from "@/api/db/conflicts";
 import type { StoredRow } from "@/api/db/entity-tables";
 import { getWritableAuction } from "@/api/domains/auctions/writable-auction";
+import { resolveConsignerId } from "@/api/domains/consigners/queries";
 
 import { chooseLotNumber, claimLotNumber } from "./numbering";
 import { getWritableLot } from "./queries";
@@ -16,31 +18,30 @@ export function assertValidEstimate(lot: Partial<Lot>): void {
   if (estimateError) throw createApiError("BAD_REQUEST", estimateError);
 }
 
-async function assertConsignerInAuction(
-  writer: CompanyWriter,
-  consignerId: string,
-  auctionId: string,
-): Promise<void> {
-  const consigner = await writer.findRow("consigner", consignerId);
-  if (consigner?.auctionId !== auctionId)
-    throw createApiError("NOT_FOUND", "That consigner is not in this auction");
-}
-
 export async function createLot(
   writer: CompanyWriter,
   { lotNumber, fallbackLotNumber, ...fields }: ApiInputs["lot"]["create"],
 ): Promise<StoredRow<"lot">> {
   const auction = await getWritableAuction(writer, fields.auctionId);
   assertValidEstimate(fields);
-  if (fields.consignerId)
-    await assertConsignerInAuction(writer, fields.consignerId, auction.id);
+  const defaults = resolveLotDefaults(auction, fields);
+  defaults.consignerId &&= await resolveConsignerId(
+    writer,
+    defaults.consignerId,
+    auction.id,
+  );
 
   const choice = await chooseLotNumber(writer, auction, {
     lotNumber,
     fallbackLotNumber,
   });
   const numberColumns = await claimLotNumber(writer, auction, choice.lotNumber);
-  return writer.insertRow("lot", { ...fields, ...choice, ...numberColumns });
+  return writer.insertRow("lot", {
+    ...fields,
+    ...defaults,
+    ...choice,
+    ...numberColumns,
+  });
 }
 
 export async function updateLot(
@@ -49,8 +50,11 @@ export async function updateLot(
 ): Promise<ApiOutputs["lot"]["update"]> {
   const { lot, auction } = await getWritableLot(writer, id);
   assertValidEstimate({ ...lot, ...patch });
-  if (patch.consignerId)
-    await assertConsignerInAuction(writer, patch.consignerId, auction.id);
+  patch.consignerId &&= await resolveConsignerId(
+    writer,
+    patch.consignerId,
+    auction.id,
+  );
 
   const conflicts = await recordConflicts(writer, lot, patch, baseVersion);
   const numberColumns = patch.lotNumber

@@ -5,6 +5,7 @@ import { memberProcedures } from "@/api/procedures";
 
 import { createLot, deleteLot, restoreLot, updateLot } from "./commands";
 import { listAuctionLots } from "./queries";
+import { splitLot } from "./split";
 
 const procedures = memberProcedures.lot;
 
@@ -34,6 +35,13 @@ export const lotRouter = {
 
   delete: procedures.delete.handler(({ context, input }) =>
     context.runWrite(writer => deleteLot(writer, input.id)),
+  ),
+
+  split: procedures.split.handler(({ context, input }) =>
+    context.runWrite(async writer => ({
+      items: await splitLot(writer, input),
+      nextCursor: null,
+    })),
   ),
 
   restore: procedures.restore.handler(({ context, input }) =>

@@ -1,15 +1,9 @@
-import { isApiError } from "@lotwright/core/errors";
 import {
   findCardLotNumber,
   type TextLine,
 } from "@lotwright/core/markers/card-text";
-import { IDENTITY_EDIT } from "@lotwright/core/photo-geometry";
-import {
-  createUnreadableImageError,
-  prepareMaster,
-  readUprightSize,
-  renderJpeg,
-} from "@/api/images/render";
+import { readUprightSize } from "@/api/images/render";
+import { renderUpload } from "@/api/images/render-upload";
 import { createThreadTask } from "@/api/threads/thread-task";
 
 const OCR_EDGE = 640;
@@ -19,23 +13,11 @@ const recognizeText = createThreadTask<Uint8Array, TextLine[]>(
   1,
 );
 
-async function renderOcrInput(upload: Buffer): Promise<Buffer> {
-  try {
-    return await renderJpeg(
-      await prepareMaster(upload),
-      IDENTITY_EDIT,
-      OCR_EDGE,
-    );
-  } catch (error) {
-    throw isApiError(error) ? error : createUnreadableImageError();
-  }
-}
-
 /** Resolves to the number on a "LOT n" card, or to null for an ordinary photo. */
 export async function readCardLotNumber(
   upload: Buffer,
 ): Promise<string | null> {
-  const jpeg = await renderOcrInput(upload);
+  const jpeg = await renderUpload(upload, OCR_EDGE);
   return findCardLotNumber(
     await recognizeText(jpeg),
     await readUprightSize(jpeg),

@@ -1,10 +1,11 @@
 import { lt, sql } from "drizzle-orm";
 
 import { rateLimits } from "@/api/db/schema/accounts";
+import { lookupCache } from "@/api/db/schema/lookup-cache";
 import { receipts } from "@/api/db/schema/receipts";
 import type { Job } from "@/api/jobs/job";
 
-/** Deletes old idempotency receipts and expired rate-limit counters. */
+/** Deletes old idempotency receipts, and expired rate-limit counters and lookups. */
 export const pruneRecordsJob: Job<unknown> = {
   name: "prune_records",
   schedule: "15 3 * * *",
@@ -13,5 +14,8 @@ export const pruneRecordsJob: Job<unknown> = {
       .delete(receipts)
       .where(lt(receipts.createdAt, sql`now() - interval '90 days'`));
     await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+    await database
+      .delete(lookupCache)
+      .where(lt(lookupCache.expiresAt, sql`now()`));
   },
 };

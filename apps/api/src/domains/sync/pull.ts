@@ -81,10 +81,14 @@ export function pullChanges(
         "company",
         actor.companyId,
       );
-      if (scope !== COMPANY_SCOPE)
-        await reader.getRow("auction", scope, { includeDeleted: true });
+      const auction =
+        scope === COMPANY_SCOPE
+          ? null
+          : await reader.getRow("auction", scope, { includeDeleted: true });
+      // A merge moves rows out without tombstones, so it must reset the scope.
+      const mergeMarker = auction?.status === "merged" ? "merged." : "";
 
-      const cursorPrefix = `${syncEpoch}.${actor.role}.${actor.memberVersion}.`;
+      const cursorPrefix = `${mergeMarker}${syncEpoch}.${actor.role}.${actor.memberVersion}.`;
       const afterVersion = parseCursor(cursor, cursorPrefix, versionCounter);
       const changedRecords = await listChangedRecords(
         reader,

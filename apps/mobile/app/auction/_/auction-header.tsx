@@ -10,7 +10,7 @@ import { PresenceAvatars } from "@/components/team/presence-avatars";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { formatSaleDate } from "@/lib/catalog/auction-labels";
-import { usePermission } from "@/lib/session/hooks";
+import { usePermission, useWritePermission } from "@/lib/session/hooks";
 import { useReplica } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
@@ -42,7 +42,11 @@ function AuctionSummary({ auction }: { auction: Auction }): ReactNode {
         <AuctionStatusBadge status={auction.status} />
       </View>
       <Text variant="caption" numberOfLines={1}>
-        {[formatSaleDate(auction.saleDate), lotCounts, instructions]
+        {[
+          formatSaleDate(auction.saleDate),
+          auction.status !== "merged" && lotCounts,
+          instructions,
+        ]
           .filter(Boolean)
           .join(" · ")}
       </Text>
@@ -58,6 +62,7 @@ function AuctionSummary({ auction }: { auction: Auction }): ReactNode {
 export function AuctionHeader({ auction }: { auction: Auction }): ReactNode {
   const navigation = useNavigation();
   const layout = useLayout();
+  const canEditConsigners = useWritePermission("consigner.edit", auction.id);
   const canExport = usePermission("auction.export");
 
   return (
@@ -68,6 +73,16 @@ export function AuctionHeader({ auction }: { auction: Auction }): ReactNode {
           {layout !== "phone" && <AuctionSummary auction={auction} />}
         </View>
         <PresenceAvatars auctionId={auction.id} />
+        {canEditConsigners && layout !== "phone" && (
+          <Button
+            icon="handshake"
+            label="Consigners"
+            isIconOnly={layout === "tablet"}
+            onPress={() =>
+              navigation.navigate("Consigners", { auctionId: auction.id })
+            }
+          />
+        )}
         {canExport && (
           <Button
             icon="share"

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { usePermission } from "@/lib/session/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { AuctionTextButton } from "./auction-text-button";
@@ -11,6 +12,11 @@ import { DescribeAllButton } from "./describe-all-button";
 import { NewLotButton } from "./new-lot-button";
 import { ToolbarButton } from "./toolbar-button";
 import { VoiceBatchButton } from "./voice-batch-button";
+
+const SCREEN_BUTTONS = {
+  Photos: { icon: "images", label: "Photos" },
+  Scanner: { icon: "scan-barcode", label: "Scan" },
+} as const;
 
 export function CameraButton({ auctionId }: { auctionId: string }): ReactNode {
   const navigation = useNavigation();
@@ -25,13 +31,17 @@ export function CameraButton({ auctionId }: { auctionId: string }): ReactNode {
   );
 }
 
-function PhotosButton({ auctionId }: { auctionId: string }): ReactNode {
+type ScreenButtonProps = {
+  screenName: keyof typeof SCREEN_BUTTONS;
+  auctionId: string;
+};
+
+function ScreenButton({ screenName, auctionId }: ScreenButtonProps): ReactNode {
   const navigation = useNavigation();
   return (
     <ToolbarButton
-      icon="images"
-      label="Photos"
-      onPress={() => navigation.navigate("Photos", { auctionId })}
+      {...SCREEN_BUTTONS[screenName]}
+      onPress={() => navigation.navigate(screenName, { auctionId })}
     />
   );
 }
@@ -43,13 +53,18 @@ export function AuctionToolbar({
   auctionId: string;
 }): ReactNode {
   const isPhone = useLayout() === "phone";
+  const canScan = usePermission("lot.edit");
+  const hasRoomForPhotos = !isPhone || !canScan;
   return (
     <View className="flex-row gap-2 tablet:flex-wrap">
       {!isPhone && <DescribeAllButton auctionId={auctionId} />}
       {!isPhone && <CameraButton auctionId={auctionId} />}
       <BulkUploadButton auctionId={auctionId} />
-      <PhotosButton auctionId={auctionId} />
+      {hasRoomForPhotos && (
+        <ScreenButton screenName="Photos" auctionId={auctionId} />
+      )}
       <VoiceBatchButton auctionId={auctionId} />
+      {canScan && <ScreenButton screenName="Scanner" auctionId={auctionId} />}
       {isPhone && <DescribeAllButton auctionId={auctionId} />}
       {!isPhone && <AuctionTextButton auctionId={auctionId} />}
       {!isPhone && <NewLotButton auctionId={auctionId} />}

@@ -13,13 +13,14 @@ import { type Layout, useLayout } from "@/lib/theme/use-layout";
 
 import { approveLots } from "./approve-lots";
 import { type BulkField, BulkFieldDialog } from "./bulk-field-dialog";
+import { LinkConsignerDialog } from "./link-consigner-dialog";
 import { useDescribeLots } from "./use-describe-lots";
 
 /** How many actions are shown as buttons. The rest go in the menu. */
 const BUTTON_COUNTS: Record<Layout, number> = {
   phone: 2,
   tablet: 3,
-  desktop: 6,
+  desktop: 7,
 };
 
 /** Actions on the selected lots that the list currently shows. */
@@ -35,6 +36,7 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
   );
   const [editedField, setEditedField] = useState<BulkField>();
   const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
+  const [isConsignerDialogOpen, setIsConsignerDialogOpen] = useState(false);
   const { describeLots } = useDescribeLots(auctionId, () =>
     endSelection(auctionId),
   );
@@ -48,6 +50,11 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
   const actions: Action[] = [
     { icon: "sparkles", label: "Describe", onPress: () => describeLots(lots) },
     { icon: "check", label: "Approve", onPress: () => approveLots(lots) },
+    {
+      icon: "handshake",
+      label: "Set consigner",
+      onPress: () => setIsConsignerDialogOpen(true),
+    },
     {
       icon: "gavel",
       label: "Set starting bid",
@@ -72,7 +79,7 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
   ];
 
   return (
-    <ActionBar>
+    <ActionBar className="desktop:flex-wrap">
       {actions.slice(0, buttonCount).map(({ isDestructive, ...action }) => (
         <Button
           key={action.label}
@@ -93,6 +100,13 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
           lots={lots}
           field={editedField}
           onClose={() => setEditedField(undefined)}
+        />
+      )}
+      {isConsignerDialogOpen && (
+        <LinkConsignerDialog
+          auctionId={auctionId}
+          lots={lots}
+          onClose={() => setIsConsignerDialogOpen(false)}
         />
       )}
       {isSaveDialogOpen && (

@@ -12,7 +12,8 @@ export function usePaneLotId(
   const navigation = useNavigation();
   const isDesktop = useLayout() === "desktop";
   const paneLotId = useReplica(replica => {
-    if (!isDesktop) return undefined;
+    const isMerged = replica.findRow("auction", auctionId)?.status === "merged";
+    if (!isDesktop || isMerged) return undefined;
     return (
       replica.findLiveRow("lot", requestedLotId) ??
       replica.listRows("lot", "auctionId", auctionId)[0]

@@ -26,17 +26,34 @@ const STATUS_OPTIONS = [
   })),
 ];
 
+type AuctionBrowserProps = {
+  auctions: readonly Auction[];
+  /** In the order of selection; null unless the user is selecting. */
+  selectedIds: string[] | null;
+  onSelectionChange: (selectedIds: string[]) => void;
+};
+
 export function AuctionBrowser({
   auctions,
-}: {
-  auctions: readonly Auction[];
-}): ReactNode {
+  selectedIds,
+  onSelectionChange,
+}: AuctionBrowserProps): ReactNode {
   const columnCount = COLUMN_COUNTS[useLayout()];
   const [query, setQuery] = useState("");
   const [status, setStatus] = useState<AuctionStatus | null>(null);
 
+  function toggleSelection(auctionId: string): void {
+    if (!selectedIds) return;
+    onSelectionChange(
+      selectedIds.includes(auctionId)
+        ? selectedIds.filter(id => id !== auctionId)
+        : [...selectedIds, auctionId],
+    );
+  }
+
   const matchesQuery = createSearchMatcher(query);
   const matchingAuctions = auctions
+    .filter(auction => !selectedIds || auction.status !== "merged")
     .filter(auction => status === null || auction.status === status)
     .filter(auction =>
       matchesQuery(
@@ -70,7 +87,13 @@ export function AuctionBrowser({
           keyExtractor={auction => auction.id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => <AuctionCard auction={item} />}
+          renderItem={({ item }) => (
+            <AuctionCard
+              auction={item}
+              isSelected={selectedIds?.includes(item.id)}
+              onToggle={() => toggleSelection(item.id)}
+            />
+          )}
           ListEmptyComponent={
             <EmptyState
               icon="search"

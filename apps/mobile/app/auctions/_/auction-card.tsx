@@ -8,6 +8,7 @@ import { AuctionStatusBadge } from "@/components/auctions/auction-status-badge";
 import { StoredImage } from "@/components/photos/stored-image";
 import { OfflineBadge } from "@/components/sync/offline-badge";
 import { PresenceAvatars } from "@/components/team/presence-avatars";
+import { CheckboxIndicator } from "@/components/ui/checkbox";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { formatSaleDate } from "@/lib/catalog/auction-labels";
@@ -22,17 +23,34 @@ function useLotCount(auction: Auction): number {
   );
 }
 
-export function AuctionCard({ auction }: { auction: Auction }): ReactNode {
+type AuctionCardProps = {
+  auction: Auction;
+  /** Undefined unless the user is selecting auctions. */
+  isSelected?: boolean;
+  onToggle: () => void;
+};
+
+export function AuctionCard({
+  auction,
+  isSelected,
+  onToggle,
+}: AuctionCardProps): ReactNode {
+  const isSelecting = isSelected !== undefined;
   const navigation = useNavigation();
   const lotCount = useLotCount(auction);
+  const lotsLabel =
+    auction.status === "merged" ? "Lots moved" : formatCount(lotCount, "lot");
   const [coverPhoto, ...otherPhotos] = auction.coverPhotos;
 
   return (
     <View className="p-1.5 tablet:p-2">
       <Pressable
-        role="button"
+        role={isSelecting ? "checkbox" : "button"}
+        aria-checked={isSelected}
         onPress={() =>
-          navigation.navigate("Auction", { auctionId: auction.id })
+          isSelecting
+            ? onToggle()
+            : navigation.navigate("Auction", { auctionId: auction.id })
         }
         className="overflow-hidden rounded-2xl bg-deep hover:opacity-95 active:opacity-80"
       >
@@ -42,10 +60,16 @@ export function AuctionCard({ auction }: { auction: Auction }): ReactNode {
           ) : (
             <Icon name="camera" size={36} className="text-primary opacity-50" />
           )}
-          <PresenceAvatars
-            auctionId={auction.id}
-            className="absolute top-2 right-2"
-          />
+          {isSelecting ? (
+            <View className="absolute top-2 right-2 rounded-xl bg-card p-2">
+              <CheckboxIndicator value={isSelected} />
+            </View>
+          ) : (
+            <PresenceAvatars
+              auctionId={auction.id}
+              className="absolute top-2 right-2"
+            />
+          )}
           <OfflineBadge
             auctionId={auction.id}
             className="absolute bottom-2.5 left-2.5"
@@ -62,7 +86,7 @@ export function AuctionCard({ auction }: { auction: Auction }): ReactNode {
             <Text
               variant="caption"
               className="text-white/85"
-            >{`${formatSaleDate(auction.saleDate)} · ${formatCount(lotCount, "lot")}`}</Text>
+            >{`${formatSaleDate(auction.saleDate)} · ${lotsLabel}`}</Text>
           </View>
           <View className="flex-row pl-2">
             {otherPhotos.map(image => (

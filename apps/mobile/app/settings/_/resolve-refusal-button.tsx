@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import type { Lot } from "@lotwright/core/entities/lot";
+import { MoveToMergedButton } from "@/components/auctions/move-to-merged-button";
 import { LotNumberDialog } from "@/components/lots/lot-number-dialog";
 import { PhotoOverflowDialog } from "@/components/photos/photo-overflow-dialog";
 import { Button } from "@/components/ui/button";
@@ -80,6 +81,8 @@ export function ResolveRefusalButton({
 
   if (change.refusal.code === "LOT_NUMBER_USED")
     return <UsedNumberButtons change={change} />;
+  if (change.refusal.code === "AUCTION_MERGED" && change.patch.auctionId)
+    return <MoveToMergedButton change={change} />;
   if (change.refusal.code === "PHOTO_LIMIT" && targetLot)
     return <FullLotButton lot={targetLot} />;
   return (
