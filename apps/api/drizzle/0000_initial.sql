@@ -72,6 +72,9 @@ CREATE TABLE "auctions" (
 	"assigned_member_ids" uuid[] NOT NULL,
 	"source" text NOT NULL,
 	"external_id" text,
+	"merged_into_id" uuid,
+	"default_consigner_id" uuid,
+	"default_starting_bid" numeric(12, 2),
 	"next_lot_number" integer NOT NULL,
 	"lot_count" integer NOT NULL,
 	"cover_photos" jsonb NOT NULL,
@@ -90,6 +93,7 @@ CREATE TABLE "consigners" (
 	"code" text NOT NULL,
 	"note" text NOT NULL,
 	"commission_pct" numeric(5, 2),
+	"merged_into_id" uuid,
 	CONSTRAINT "consigners_commission_check" CHECK ("consigners"."commission_pct" between 0 and 100)
 );
 --> statement-breakpoint
@@ -175,6 +179,12 @@ CREATE TABLE "reset_tokens" (
 	"user_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lookup_cache" (
+	"gtin" text PRIMARY KEY NOT NULL,
+	"item" jsonb,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lots" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" bigint NOT NULL,
@@ -186,6 +196,7 @@ CREATE TABLE "lots" (
 	"lot_number" text NOT NULL,
 	"sort_key" bigint NOT NULL,
 	"renumbered_from" text,
+	"origins" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"title" text NOT NULL,
 	"description" text NOT NULL,
 	"quantity" integer NOT NULL,
