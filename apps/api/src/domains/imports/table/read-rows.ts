@@ -1,0 +1,79 @@
+import Papa from "papaparse";
+
+import { createApiError } from "@lotwright/core/errors";
+import { ENCODING_LABELS, type Encoding, MAX_IMPORT_ROWS } from "@lotwright/core/imports/fields";
+import { createThreadTask } from "@/api/threads/thread-task";
+
+import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from "./headers";
+
+/** `rowNumber` is one-based, as a spreadsheet shows it. */
+export type TableRow = { rowNumber: number; cells: string[] };
+
+const DELIMITERS = [",", ";", "\t", "|"];
+const ZIP_SIGNATURE = "504b0304";
+const LEGACY_EXCEL_SIGNATURE = "d0cf11e0";
+
+const readWorkbook = createThreadTask<Uint8Array, string[][]>(new URL("./xlsx-thread.ts", import.meta.url), 1);
+
+function hasContent({ cells }: TableRow): boolean {
+  return cells.some(cell => cell.trim() !== "");
+}
+
+function decodeText(bytes: Buffer, encoding: Encoding): string {
+  const decodingError = createApiError(
+    "BAD_REQUEST",
+    `This file is not valid ${ENCODING_LABELS[encoding]} text. Choose the encoding that it was saved in.`,
+  );
+  let text: string;
+  try {
+    text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    throw decodingError;
+  }
+  if (text.includes("\0")) throw decodingError;
+  return text;
+}
+
+/** Prefers the delimiter that yields known headers, since title rows mislead Papa's detection. */
+function detectDialect(text: string): { delimiter: string; newline: "\r" | "\n" } {
+  const options = { preview: HEADER_SEARCH_ROW_COUNT, skipEmptyLines: true };
+  const { meta } = Papa.parse(text, { ...options, delimitersToGuess: DELIMITERS });
+  const scores = DELIMITERS.map(delimiter =>
+    Math.max(0, ...Papa.parse<string[]>(text, { ...options, delimiter }).data.map(countKnownHeaders)),
+  );
+  const bestIndex = scores.indexOf(Math.max(2, ...scores));
+  return {
+    delimiter: DELIMITERS[bestIndex] ?? meta.delimiter,
+    // Splitting at LF also reads a file that mixes LF and CRLF.
+    newline: meta.linebreak === "\r" ? "\r" : "\n",
+  };
+}
+
+function parseDelimitedText(text: string): TableRow[] {
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    ...detectDialect(text),
+    step({ data, errors }, parser) {
+      rowNumber += 1;
+      if (errors.length > 0)
+        throw createApiError("BAD_REQUEST", `Row ${rowNumber} has a quotation mark that is not closed or not doubled`);
+      const cells = data.map((cell, index) => (index === data.length - 1 ? cell.replace(/\r+$/, "") : cell));
+      const row = { rowNumber, cells };
+      if (hasContent(row)) rows.push(row);
+      if (rows.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT) parser.abort();
+    },
+  });
+  return rows;
+}
+
+/** Reads the non-empty rows of an XLSX or delimited file. Text parsing stops past the row limit. */
+export async function readRows(bytes: Buffer, encoding: Encoding = "utf-8"): Promise<TableRow[]> {
+  const signature = bytes.toString("hex", 0, 4);
+  if (signature !== ZIP_SIGNATURE && signature !== LEGACY_EXCEL_SIGNATURE) return parseDelimitedText(decodeText(bytes, encoding));
+
+  const sheetRows = await readWorkbook(bytes).catch(() => {
+    throw createApiError("BAD_REQUEST", "This workbook cannot be read. Save it as XLSX or CSV, without a password.");
+  });
+  return sheetRows.map((cells, index) => ({ rowNumber: index + 1, cells })).filter(hasContent);
+}
