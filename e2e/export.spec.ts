@@ -24,3 +24,26 @@ test("the CSV of 5 lots has a header and 5 rows with quotes escaped", async ({
     ...lotNumbers.map(lotNumber => `${lotNumber},Bowl,"Marked ""925""",1,,,,,`),
   ]);
 });
+
+test("titles over HiBid's limit are shortened at once @phone", async ({
+  admin,
+  openDevice,
+}) => {
+  const { id } = await admin.api.auction.create({
+    title: "Sale",
+    platform: "hibid",
+  });
+  await admin.api.lot.create({
+    auctionId: id,
+    title:
+      "Carved Mahogany Side Chair with Needlepoint Seat, Chippendale Style",
+  });
+  const page = await openDevice(admin, `/auction/${id}/export`);
+
+  await pressButton(page, /a title over 50 characters/);
+  await pressButton(page, "Shorten 1 title");
+
+  await expect
+    .poll(async () => (await admin.api.lot.list({ id })).items[0].title)
+    .toBe("Carved Mahogany Side Chair Chippendale Style");
+});

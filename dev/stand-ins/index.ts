@@ -2,6 +2,7 @@ import type { Services } from "@/api/services";
 
 import { createConsoleMailService } from "./console-mail-service";
 import { createSampleLookupSource } from "./sample-lookup-source";
+import { createSampleFeed, SAMPLE_AUCTION_ID } from "./sample-platform-feed";
 import {
   addSampleFallback,
   createSampleSpeechService,
@@ -45,6 +46,16 @@ export function addStandIns(
       ? addSampleFallback(services.speech)
       : createSampleSpeechService();
     standInNotes.push("dictated words are samples if Whisper cannot be loaded");
+  }
+  const { hibid, liveauctioneers } = services.feeds;
+  if (!hibid || !liveauctioneers) {
+    services.feeds = {
+      hibid: hibid ?? createSampleFeed("hibid"),
+      liveauctioneers: liveauctioneers ?? createSampleFeed("liveauctioneers"),
+    };
+    standInNotes.push(
+      `the platform feeds serve one sample auction, ID ${SAMPLE_AUCTION_ID}`,
+    );
   }
   return { services, standInNotes };
 }

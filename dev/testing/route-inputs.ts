@@ -7,6 +7,7 @@ import {
 } from "./contract-routes";
 import { createWavFile } from "./test-audio";
 import { createJpeg, uploadTestPhoto } from "./test-catalog";
+import { runTestImport } from "./test-imports";
 import { generateEmail, type TestUser } from "./test-users";
 
 /** Creates the resources that a plain `POST /<resource>s` does not make usable. */
@@ -14,6 +15,18 @@ const RESOURCE_FACTORIES: Record<
   string,
   (inputs: RouteInputs) => Promise<string | undefined>
 > = {
+  import: async ({ admin }) => (await runTestImport(admin, "Lot\n1")).id,
+  "pick-list-item": async inputs => {
+    const auctionId = await inputs.getResourceId("auction");
+    await runTestImport(inputs.admin, "Lot,Bidder\n1,7", {
+      type: "pickList",
+      auctionId,
+    });
+    const { items } = await inputs.admin.api.pickListItem.list({
+      id: auctionId,
+    });
+    return items[0]?.id;
+  },
   "saved-photo": async inputs =>
     (
       await inputs.admin.api.savedPhoto.create({

@@ -6,6 +6,7 @@ import { auctionRouter } from "./domains/auctions/router";
 import { consignerRouter } from "./domains/consigners/router";
 import { describingRouter } from "./domains/describing/router";
 import { exportRouter } from "./domains/exports/router";
+import { importRouter } from "./domains/imports/router";
 import {
   folderRouter,
   savedLotRouter,
@@ -15,6 +16,7 @@ import { lookupRouter } from "./domains/lookup/router";
 import { lotRouter } from "./domains/lots/router";
 import { markerRouter } from "./domains/markers/router";
 import { photoRouter } from "./domains/photos/router";
+import { pickListItemRouter } from "./domains/pick-list/router";
 import { speechRouter } from "./domains/speech/router";
 import { syncRouter } from "./domains/sync/router";
 import { teamRouter } from "./domains/team/router";
@@ -34,9 +36,11 @@ export const router = publicProcedures.router({
   export: exportRouter,
   folder: folderRouter,
   lookup: lookupRouter,
+  importJob: importRouter,
   lot: lotRouter,
   marker: markerRouter,
   photo: photoRouter,
+  pickListItem: pickListItemRouter,
   savedLot: savedLotRouter,
   savedPhoto: savedPhotoRouter,
   speech: speechRouter,

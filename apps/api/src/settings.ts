@@ -6,6 +6,11 @@ const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: "Expected an http:// or https:// URL" })
   .overwrite(url => url.replace(/\/+$/, ""));
 
+const feedUrlSchema = httpUrlSchema.includes(
+  "{id}",
+  "Expected {id} where the auction ID goes",
+);
+
 const S3_SETTING_NAMES = [
   "S3_ENDPOINT",
   "S3_BUCKET",
@@ -38,6 +43,12 @@ const settingsSchema = z
       })
       .optional(),
     MAIL_FROM: z.string().optional(),
+    HIBID_FEED_URL: feedUrlSchema.optional(),
+    LIVEAUCTIONEERS_FEED_URL: feedUrlSchema.optional(),
+    IMPORT_ALLOWED_HOSTS: z
+      .string()
+      .transform(hosts => hosts.toLowerCase().split(/[\s,]+/))
+      .default([]),
     SPEECH_MODEL: z.string().optional(),
     SPEECH_CACHE_DIR: z.string().default(".data/models"),
     SPEECH_DOWNLOAD_URL: httpUrlSchema.default(

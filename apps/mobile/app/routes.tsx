@@ -15,12 +15,15 @@ import { ConsignersScreen } from "./consigners";
 import { DeletedAuctionsScreen, DeletedLotsScreen } from "./deleted";
 import { ExportScreen } from "./export";
 import { ForgotPasswordScreen } from "./forgot-password";
+import { ImportScreen } from "./import";
+import { ImportProgressScreen } from "./import-progress";
 import { InviteScreen } from "./invite";
 import { AddFromLibraryScreen, LibraryScreen } from "./library";
 import { LotScreen } from "./lot";
 import { MergeScreen } from "./merge";
 import { PhotoEditorScreen } from "./photo-editor";
 import { PhotosScreen } from "./photos";
+import { PickSheetsScreen } from "./pick-sheets";
 import { ResetPasswordScreen } from "./reset-password";
 import { ReviewScreen } from "./review";
 import { SavedLotScreen } from "./saved-lot";
@@ -70,6 +73,15 @@ export const RootStack = createNativeStackNavigator({
         },
         Camera: { screen: CameraScreen, linking: "auction/:auctionId/camera" },
         Export: { screen: ExportScreen, linking: "auction/:auctionId/export" },
+        Import: { screen: ImportScreen, linking: "import" },
+        ImportProgress: {
+          screen: ImportProgressScreen,
+          linking: "import/:importId",
+        },
+        PickSheets: {
+          screen: PickSheetsScreen,
+          linking: "auction/:auctionId/pick",
+        },
         Lot: { screen: LotScreen, linking: "auction/:auctionId/lot/:lotId" },
         Split: {
           screen: SplitScreen,

@@ -1,8 +1,8 @@
+import { multiplyAmount } from "./amount-arithmetic";
 import { formatCsv } from "./csv";
 import type { Consigner } from "./entities/consigner";
 import type { Lot } from "./entities/lot";
 import type { Photo } from "./entities/photo";
-import { multiplyAmount } from "./amount-arithmetic";
 import type { AmountField, CatalogFormat, LotColumn } from "./platforms";
 
 /** A lot with its consigner and its uploaded photos in order. */
@@ -18,24 +18,37 @@ export type ManifestEntry = { filename: string; photo: Photo };
  * Names a lot's exported photos, for the CSV and the ZIP alike. Filenames are
  * safe and unique because `lotNumberSchema` admits no separator or lowercase.
  */
-export function buildImageManifest({ lot, photos }: CatalogEntry, format: CatalogFormat): ManifestEntry[] {
-  return photos
-    .slice(0, format.maxPhotoCount)
-    .map((photo, index) => ({ filename: `${lot.lotNumber}_${index + 1}.jpg`, photo }));
+export function buildImageManifest(
+  { lot, photos }: CatalogEntry,
+  format: CatalogFormat,
+): ManifestEntry[] {
+  return photos.slice(0, format.maxPhotoCount).map((photo, index) => ({
+    filename: `${lot.lotNumber}_${index + 1}.jpg`,
+    photo,
+  }));
 }
 
 /** Returns the amount in `field` for the whole lot. */
 export function getLotTotal(lot: Lot, field: AmountField): string | null {
   const amount = lot[field];
-  return amount && lot.isPricedPerItem ? multiplyAmount(amount, lot.quantity) : amount;
+  return amount && lot.isPricedPerItem
+    ? multiplyAmount(amount, lot.quantity)
+    : amount;
 }
 
-export type ExportedValues = Pick<Lot, AmountField | "title" | "description" | "condition" | "quantity">;
+export type ExportedValues = Pick<
+  Lot,
+  AmountField | "title" | "description" | "condition" | "quantity"
+>;
 
 /** Converts a lot's values to the pricing basis of `format`. */
-export function getExportedValues(lot: Lot, format: CatalogFormat): ExportedValues {
+export function getExportedValues(
+  lot: Lot,
+  format: CatalogFormat,
+): ExportedValues {
   // The platform would multiply a bid for the whole lot by its quantity.
-  const isSingleUnit = format.isPricedPerItem && !lot.isPricedPerItem && lot.quantity > 1;
+  const isSingleUnit =
+    format.isPricedPerItem && !lot.isPricedPerItem && lot.quantity > 1;
   const getAmount = (field: AmountField): string | null =>
     format.isPricedPerItem ? lot[field] : getLotTotal(lot, field);
 
@@ -53,7 +66,10 @@ export function getExportedValues(lot: Lot, format: CatalogFormat): ExportedValu
   };
 }
 
-export function formatCatalogCsv(entries: CatalogEntry[], format: CatalogFormat): string {
+export function formatCatalogCsv(
+  entries: CatalogEntry[],
+  format: CatalogFormat,
+): string {
   const { lotColumns, imageColumnPrefix, maxPhotoCount } = format;
   const columns = Object.keys(lotColumns) as LotColumn[];
   const imageHeaders = Array.from(
@@ -62,7 +78,9 @@ export function formatCatalogCsv(entries: CatalogEntry[], format: CatalogFormat)
   );
 
   const rows = entries.map((entry, entryIndex) => {
-    const filenames = buildImageManifest(entry, format).map(({ filename }) => filename);
+    const filenames = buildImageManifest(entry, format).map(
+      ({ filename }) => filename,
+    );
     const cells = {
       ...getExportedValues(entry.lot, format),
       lotNumber: entry.lot.lotNumber,

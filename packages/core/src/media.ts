@@ -11,6 +11,7 @@ export const RENDITION_EDGES = {
   thumbnail: 400,
   preview: 1024,
   screen: 2048,
+  large: 3840,
   full: undefined,
 };
 export type RenditionSize = keyof typeof RENDITION_EDGES;

@@ -28,6 +28,7 @@ const ROLES_BY_PERMISSION = {
   "lot.create": ALL_ROLES,
   "lot.edit": CATALOG_ROLES,
   "photo.edit": ALL_ROLES,
+  "pickList.edit": ALL_ROLES,
   "consigner.edit": CATALOG_ROLES,
   "library.manage": CATALOG_ROLES,
   "confidential.read": CATALOG_ROLES,
@@ -62,6 +63,7 @@ export function canWriteLotFields(
 const REDACTED_VALUES = new Map<string, unknown>([
   ["reserve", null],
   ["commissionPct", null],
+  ["bidderName", ""],
   ["note", ""],
 ]);
 

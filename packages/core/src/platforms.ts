@@ -8,14 +8,32 @@ export type Platform = (typeof PLATFORMS)[number];
 export const FORMAT_NAMES = ["standard", ...PLATFORMS] as const;
 export type FormatName = (typeof FORMAT_NAMES)[number];
 
-export const AMOUNT_FIELDS = ["startingBid", "estimateLow", "estimateHigh", "reserve"] as const;
+export const AMOUNT_FIELDS = [
+  "startingBid",
+  "estimateLow",
+  "estimateHigh",
+  "reserve",
+] as const;
 export type AmountField = (typeof AMOUNT_FIELDS)[number];
 
 export type LotColumn =
-  | AmountField | "lotNumber" | "saleOrder" | "title" | "description" | "condition" | "quantity" | "consigner" | "images";
+  | AmountField
+  | "lotNumber"
+  | "saleOrder"
+  | "title"
+  | "description"
+  | "condition"
+  | "quantity"
+  | "consigner"
+  | "images";
 
 export type ResultColumn =
-  | "saleResult" | "hammerPrice" | "quantitySold" | "bidderNumber" | "firstName" | "lastName";
+  | "saleResult"
+  | "hammerPrice"
+  | "quantitySold"
+  | "bidderNumber"
+  | "firstName"
+  | "lastName";
 
 /** A file format, as read by imports, exports and the upload checks. */
 export type CatalogFormat = {
@@ -95,7 +113,8 @@ export const CATALOG_FORMATS: Record<FormatName, CatalogFormat> = {
     photoSize: "full",
     fileHelp: {
       lots: "In Auction Flex, export the auction’s lots as a CSV file.",
-      results: "In Auction Flex, export the closed auction’s lots with clerk status, hammer price and bidder number.",
+      results:
+        "In Auction Flex, export the closed auction’s lots with clerk status, hammer price and bidder number.",
     },
   },
   liveauctioneers: {
@@ -121,21 +140,34 @@ export const CATALOG_FORMATS: Record<FormatName, CatalogFormat> = {
     },
     isPricedPerItem: false,
     hasHtmlText: true,
-    requiredFields: ["title", "description", "estimateLow", "estimateHigh", "startingBid"],
+    requiredFields: [
+      "title",
+      "description",
+      "estimateLow",
+      "estimateHigh",
+      "startingBid",
+    ],
     maxTitleLength: 100,
     maxPhotoCount: 20,
     photoSize: "large",
     minPhotoEdge: 500,
-    lotNumberRule: { pattern: /^\d+[A-Z]?$/, description: "digits and at most one letter" },
+    lotNumberRule: {
+      pattern: /^\d+[A-Z]?$/,
+      description: "digits and at most one letter",
+    },
     lotCountRange: { min: 50, max: 1250 },
     fileHelp: {
       lots: "In your LiveAuctioneers seller account, download the catalog’s lots as a CSV file.",
-      results: "In your LiveAuctioneers seller account, download the sale’s results as an Excel file.",
+      results:
+        "In your LiveAuctioneers seller account, download the sale’s results as an Excel file.",
     },
   },
 };
 
 /** Returns the title length for the model and the counter in an auction on `platform`. */
 export function getTitleLimit(platform: Platform | null | undefined): number {
-  return Math.min(MAX_TITLE_LENGTH, CATALOG_FORMATS[platform ?? "standard"].maxTitleLength);
+  return Math.min(
+    MAX_TITLE_LENGTH,
+    CATALOG_FORMATS[platform ?? "standard"].maxTitleLength,
+  );
 }

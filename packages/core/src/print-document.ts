@@ -7,6 +7,10 @@ export const PAPER_SIZES = {
 };
 export type PaperSize = keyof typeof PAPER_SIZES;
 
+export const PAPER_OPTIONS = (Object.keys(PAPER_SIZES) as PaperSize[]).map(
+  value => ({ value, label: value }),
+);
+
 export type PrintDocument = { markup: string; paperSize: PaperSize };
 
 type PrintContent = {

@@ -61,3 +61,7 @@ export function buildFilename(title: string, suffix: string): string {
     ?.join("-");
   return slug ? `${slug}-${suffix}` : suffix;
 }
+
+export function formatMegabytes(byteCount: number): string {
+  return formatCount(Math.ceil(byteCount / 1e6), "MB", "MB");
+}

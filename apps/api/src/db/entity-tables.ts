@@ -5,6 +5,7 @@ import type { EntityName, Row } from "@lotwright/core/entities";
 import { companies, members } from "./schema/accounts";
 import { auctions } from "./schema/auctions";
 import { consigners } from "./schema/consigners";
+import { importJobs, pickListItems } from "./schema/imports";
 import { folders, savedLots, savedPhotos } from "./schema/library";
 import { lots } from "./schema/lots";
 import { photos } from "./schema/photos";
@@ -15,9 +16,11 @@ export const ENTITY_TABLES = {
   company: companies,
   consigner: consigners,
   folder: folders,
+  importJob: importJobs,
   lot: lots,
   member: members,
   photo: photos,
+  pickListItem: pickListItems,
   savedLot: savedLots,
   savedPhoto: savedPhotos,
 } satisfies { [Name in EntityName]: PgTable & { $inferSelect: Row<Name> } };

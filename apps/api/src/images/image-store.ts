@@ -8,6 +8,7 @@ import {
   type RenditionSize,
 } from "@lotwright/core/media";
 import {
+  areEditsEqual,
   IDENTITY_EDIT,
   type PhotoEdit,
   type Size,
@@ -16,10 +17,12 @@ import type { MediaStore } from "@/api/services/media/media-store";
 
 import {
   createUnreadableImageError,
+  isExportReadyJpeg,
   prepareMaster,
   readUprightSize,
   renderJpeg,
 } from "./render";
+import { stripJpegMetadata } from "./strip-metadata";
 
 const MASTER_FILENAME = "master";
 
@@ -99,6 +102,24 @@ export async function readRendition(
   const rendition = await renderJpeg(master, image, RENDITION_EDGES[size]);
   await media.writeObject(renditionPath, rendition);
   return rendition;
+}
+
+/** Reads the chunks of an exported JPEG. An unedited master is not re-encoded if it only needs its metadata removed. */
+export async function readExportImage(
+  media: MediaStore,
+  companyId: string,
+  image: ImageReference,
+  size: RenditionSize,
+): Promise<Buffer[]> {
+  if (areEditsEqual(image, IDENTITY_EDIT)) {
+    const directory = getImageDirectory(companyId, image.storageKey);
+    const master = await media.readObject(`${directory}/${MASTER_FILENAME}`);
+    if (master && (await isExportReadyJpeg(master, RENDITION_EDGES[size]))) {
+      const chunks = stripJpegMetadata(master);
+      if (chunks) return chunks;
+    }
+  }
+  return [await readRendition(media, companyId, image, size)];
 }
 
 /** Copies the master and its cached renditions to `targetKey`, byte for byte. */

@@ -100,3 +100,25 @@ export async function renderJpeg(
     .jpeg({ quality: maxEdge ? RESIZED_QUALITY : FULL_SIZE_QUALITY })
     .toBuffer();
 }
+
+/** True if `image` is already an upright sRGB JPEG within `maxEdge`. */
+export async function isExportReadyJpeg(
+  image: Buffer,
+  maxEdge = Number.POSITIVE_INFINITY,
+): Promise<boolean> {
+  const {
+    format,
+    space,
+    icc,
+    orientation = 1,
+    width,
+    height,
+  } = await openImage(image).metadata();
+  const isSrgb = space === "srgb" && (!icc || icc.includes("sRGB IEC61966"));
+  return (
+    format === "jpeg" &&
+    isSrgb &&
+    orientation === 1 &&
+    Math.max(width, height) <= maxEdge
+  );
+}

@@ -8,7 +8,10 @@ const DECODER_SEGMENTS = [0xffc0, 0xffc4, 0xffdb, 0xffdd];
 const FIRST_METADATA_SEGMENT = 0xffe0;
 
 /** SOI and a JFIF 1.1 segment without a thumbnail. */
-const JFIF_HEADER = Buffer.from("ffd8ffe000104a46494600010100000100010000", "hex");
+const JFIF_HEADER = Buffer.from(
+  "ffd8ffe000104a46494600010100000100010000",
+  "hex",
+);
 
 /**
  * Returns a baseline JPEG's chunks without metadata segments or trailing data,
@@ -22,13 +25,19 @@ export function stripJpegMetadata(jpeg: Buffer): Buffer[] | null {
     if (marker === START_OF_SCAN) {
       const endIndex = jpeg.indexOf(END_OF_IMAGE, offset);
       if (endIndex < 0) return null;
-      return [Buffer.concat(segments), jpeg.subarray(offset, endIndex + MARKER_LENGTH)];
+      return [
+        Buffer.concat(segments),
+        jpeg.subarray(offset, endIndex + MARKER_LENGTH),
+      ];
     }
 
-    const endOffset = offset + MARKER_LENGTH + jpeg.readUInt16BE(offset + MARKER_LENGTH);
-    if (DECODER_SEGMENTS.includes(marker)) segments.push(jpeg.subarray(offset, endOffset));
+    const endOffset =
+      offset + MARKER_LENGTH + jpeg.readUInt16BE(offset + MARKER_LENGTH);
+    if (DECODER_SEGMENTS.includes(marker))
+      segments.push(jpeg.subarray(offset, endOffset));
     // An Adobe segment selects the color transform, so it cannot be dropped.
-    else if (marker < FIRST_METADATA_SEGMENT || marker === ADOBE_SEGMENT) return null;
+    else if (marker < FIRST_METADATA_SEGMENT || marker === ADOBE_SEGMENT)
+      return null;
     offset = endOffset;
   }
   return null;

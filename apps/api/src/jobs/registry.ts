@@ -2,6 +2,9 @@ import { deleteCompanyMediaJob } from "@/api/domains/accounts/delete-company";
 import { sendResetLinkJob } from "@/api/domains/accounts/password-reset";
 import { autoDescribeJob } from "@/api/domains/describing/auto-describe-job";
 import { describeLotsJob } from "@/api/domains/describing/describe-lots-job";
+import { prepareImagesJob } from "@/api/domains/exports/prepare-images-job";
+import { importJob } from "@/api/domains/imports/import-job";
+import { deleteStagedFilesJob } from "@/api/domains/imports/staging";
 import { attachUploadsJob } from "@/api/domains/library/attach-uploads-job";
 import {
   deleteImagesJob,
@@ -17,7 +20,10 @@ export const JOBS: Job<never>[] = [
   autoDescribeJob,
   deleteCompanyMediaJob,
   deleteImagesJob,
+  deleteStagedFilesJob,
   describeLotsJob,
+  importJob,
+  prepareImagesJob,
   pruneRecordsJob,
   purgeDeletedJob,
   sendInviteJob,

@@ -1,7 +1,9 @@
 import { type Logger, pino } from "pino";
 
+import type { Platform } from "@lotwright/core/platforms";
 import type { Settings } from "@/api/settings";
 
+import { createHttpFeed, type PlatformFeed } from "./feed/platform-feed";
 import { createLookupSources, type LookupSources } from "./lookup";
 import type { MailService } from "./mail/mail-service";
 import { createSmtpMailService } from "./mail/smtp-mail-service";
@@ -18,6 +20,7 @@ export type Services = {
   settings: Settings;
   logger: Logger;
   lookup: LookupSources;
+  feeds: Record<Platform, PlatformFeed | null>;
   mail: MailService | null;
   media: MediaStore;
   speech: SpeechService;
@@ -31,6 +34,14 @@ export function createServices(settings: Settings): Services {
     settings,
     logger,
     lookup: createLookupSources(settings),
+    feeds: {
+      hibid: settings.HIBID_FEED_URL
+        ? createHttpFeed(settings.HIBID_FEED_URL)
+        : null,
+      liveauctioneers: settings.LIVEAUCTIONEERS_FEED_URL
+        ? createHttpFeed(settings.LIVEAUCTIONEERS_FEED_URL)
+        : null,
+    },
     mail:
       settings.SMTP_URL && settings.MAIL_FROM
         ? createSmtpMailService(settings.SMTP_URL, settings.MAIL_FROM)

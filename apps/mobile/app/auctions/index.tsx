@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { AuctionFormDialog } from "@/components/auctions/auction-form-dialog";
+import { ImportButton } from "@/components/imports/import-button";
 import { Screen } from "@/components/layout/screen";
 import { TabHeader } from "@/components/layout/screen-header";
 import { UnavailableState } from "@/components/layout/unavailable-screen";
@@ -41,6 +42,7 @@ function NoAuctions({ onCreate }: { onCreate: () => void }): ReactNode {
           onPress={onCreate}
         />
       )}
+      <ImportButton size="large" />
     </EmptyState>
   );
 }
@@ -89,6 +91,7 @@ export function AuctionsScreen(): ReactNode {
               ]}
             />
           )}
+          <ImportButton isIconOnly={layout === "phone"} />
           {canManage && (
             <Button
               variant="primary"

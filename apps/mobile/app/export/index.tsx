@@ -1,64 +1,47 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
+import { type ReactNode, useState } from "react";
 
 import type { Auction } from "@lotwright/core/entities/auction";
-import { buildFilename, formatCount } from "@lotwright/core/text";
+import { CATALOG_FORMATS, type FormatName } from "@lotwright/core/platforms";
 import { AuctionGate } from "@/components/auctions/auction-gate";
 import { Screen, ScreenScrollView } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
-import { Card, Section } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
-import { ListItem } from "@/components/ui/list-item";
-import { NEEDS_CONNECTION_MESSAGE } from "@/lib/api/errors";
-import { createSignedUrl } from "@/lib/api/signed-url";
-import { useOnlineCommand } from "@/lib/api/use-online-command";
-import { downloadFile } from "@/lib/device/download-file";
-import { useIsOnline, useRows } from "@/lib/sync/hooks";
+import { Section } from "@/components/ui/card";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { FORMAT_OPTIONS } from "@/lib/catalog/format-options";
 
-function UploadCheck({ auctionId }: { auctionId: string }): ReactNode {
-  const photos = useRows("photo", "auctionId", auctionId);
-  const pendingCount = photos.filter(photo => !photo.storageKey).length;
+import { AfterSaleList } from "./_/after-sale-list";
+import { CheckList } from "./_/check-list";
+import { FileList } from "./_/file-list";
 
-  return pendingCount > 0 ? (
-    <ListItem
-      tone="warning"
-      icon="cloud-upload"
-      title={`${formatCount(pendingCount, "photo is", "photos are")} still uploading`}
-      detail="The file lists only uploaded photos"
-    />
-  ) : (
-    <ListItem tone="success" icon="check" title="Every photo is uploaded" />
+function ExportView({ auction }: { auction: Auction }): ReactNode {
+  const [formatName, setFormatName] = useState<FormatName>(
+    auction.platform ?? "standard",
   );
-}
-
-function LotsCsvItem({ auction }: { auction: Auction }): ReactNode {
-  const isOnline = useIsOnline();
-  const download = useOnlineCommand(() =>
-    downloadFile(
-      createSignedUrl(`/auctions/${auction.id}/lots.csv`),
-      buildFilename(auction.title, "lots.csv"),
-    ),
-  );
-
   return (
-    <ListItem
-      icon="table"
-      title="Lots CSV"
-      detail={
-        isOnline
-          ? formatCount(auction.lotCount, "row")
-          : NEEDS_CONNECTION_MESSAGE
-      }
-      trailing={
-        download.isPending ? (
-          <ActivityIndicator />
-        ) : (
-          <Icon name="download" className="text-primary" />
-        )
-      }
-      onPress={() => download.mutate()}
-    />
+    <Screen className="max-w-3xl">
+      <ScreenHeader title="Export" />
+      <ScreenScrollView>
+        <SegmentedControl
+          label="Format"
+          options={FORMAT_OPTIONS}
+          value={formatName}
+          onChange={setFormatName}
+        />
+        <Section title="Before you upload">
+          <CheckList
+            auctionId={auction.id}
+            format={CATALOG_FORMATS[formatName]}
+          />
+        </Section>
+        <Section title="Files">
+          <FileList auction={auction} formatName={formatName} />
+        </Section>
+        <Section title="After the sale">
+          <AfterSaleList auctionId={auction.id} />
+        </Section>
+      </ScreenScrollView>
+    </Screen>
   );
 }
 
@@ -67,23 +50,7 @@ export function ExportScreen({
 }: StaticScreenProps<{ auctionId: string }>): ReactNode {
   return (
     <AuctionGate auctionId={route.params.auctionId} permission="auction.export">
-      {auction => (
-        <Screen className="max-w-3xl">
-          <ScreenHeader title="Export" />
-          <ScreenScrollView>
-            <Section title="Before you upload">
-              <Card>
-                <UploadCheck auctionId={auction.id} />
-              </Card>
-            </Section>
-            <Section title="Files">
-              <Card>
-                <LotsCsvItem auction={auction} />
-              </Card>
-            </Section>
-          </ScreenScrollView>
-        </Screen>
-      )}
+      {auction => <ExportView auction={auction} />}
     </AuctionGate>
   );
 }

@@ -9,12 +9,14 @@ import {
   auctionFieldsSchema,
   EDITABLE_AUCTION_STATUSES,
 } from "@lotwright/core/entities/auction";
+import { getTitleLimit } from "@lotwright/core/platforms";
 import { DateField } from "@/components/ui/date-field";
 import { Field } from "@/components/ui/field";
 import { FormDialog } from "@/components/ui/form-dialog";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { AUCTION_STATUS_LABELS } from "@/lib/catalog/auction-labels";
+import { PLATFORM_OPTIONS } from "@/lib/catalog/format-options";
 import { getEngine } from "@/lib/session/workspace";
 
 import { AuctionAiFields } from "./auction-ai-fields";
@@ -101,6 +103,23 @@ export function AuctionFormDialog({
                 value={field.value}
                 onChange={field.onChange}
               />
+            )}
+          />
+          <Controller
+            control={control}
+            name="platform"
+            render={({ field }) => (
+              <Field
+                label="Platform"
+                hint={`Lot titles are written to fit ${getTitleLimit(field.value)} characters.`}
+              >
+                <SegmentedControl
+                  label="Platform"
+                  options={PLATFORM_OPTIONS}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              </Field>
             )}
           />
           {auction && (

@@ -6,9 +6,12 @@ import {
   buildMarkerCardsDocument,
   cardRangeSchema,
 } from "@lotwright/core/markers/marker-cards";
-import type { PaperSize, PrintDocument } from "@lotwright/core/print-document";
+import {
+  PAPER_OPTIONS,
+  type PaperSize,
+  type PrintDocument,
+} from "@lotwright/core/print-document";
 import { Button } from "@/components/ui/button";
-import type { Option } from "@/components/ui/chip-group";
 import { Dialog } from "@/components/ui/dialog";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -18,10 +21,6 @@ import { printDocument, shareAsPdf } from "@/lib/device/print";
 import { showToast } from "@/lib/toast";
 
 const DEFAULT_CARD_COUNT = 20;
-const PAPER_OPTIONS: Option<PaperSize>[] = [
-  { value: "Letter", label: "Letter" },
-  { value: "A4", label: "A4" },
-];
 
 type MarkerCardsDialogProps = { auctionId: string; onClose: () => void };
 

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { create } from "zustand";
 
-import { type Lot, MAX_TITLE_LENGTH } from "@lotwright/core/entities/lot";
+import type { Lot } from "@lotwright/core/entities/lot";
+import { getTitleLimit } from "@lotwright/core/platforms";
 import { findLotClaims } from "@lotwright/core/wording";
 import { ConsignerSelect } from "@/components/consigners/consigner-select";
 import { ClaimList } from "@/components/describing/claim-list";
@@ -14,12 +15,16 @@ import { SwitchField } from "@/components/ui/switch-field";
 import { Text } from "@/components/ui/text";
 import { updateLot } from "@/lib/catalog/lot-actions";
 import { usePermission, useWritePermission } from "@/lib/session/hooks";
+import { useReplica } from "@/lib/sync/hooks";
 
 import { AiTextActions } from "./ai-text-actions";
 import { LotInput } from "./lot-input";
 
 export function TextFields({ lot }: { lot: Lot }): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
+  const titleLimit = useReplica(replica =>
+    getTitleLimit(replica.findRow("auction", lot.auctionId)?.platform),
+  );
 
   return (
     <>
@@ -35,8 +40,12 @@ export function TextFields({ lot }: { lot: Lot }): ReactNode {
         accessory={
           <Text
             variant="label"
-            className="text-muted tabular-nums"
-          >{`${lot.title.length}/${MAX_TITLE_LENGTH}`}</Text>
+            className={
+              lot.title.length > titleLimit
+                ? "text-warning tabular-nums"
+                : "text-muted tabular-nums"
+            }
+          >{`${lot.title.length}/${titleLimit}`}</Text>
         }
       />
       {canEdit && <TitleSuggestions lot={lot} />}

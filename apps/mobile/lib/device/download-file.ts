@@ -5,11 +5,15 @@ import { shareAsync } from "expo-sharing";
 export async function downloadFile(
   url: string,
   filename: string,
+  onProgress?: (receivedBytes: number) => void,
 ): Promise<void> {
   const file = await File.downloadFileAsync(
     url,
     new File(Paths.cache, filename),
-    { idempotent: true },
+    {
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    },
   );
   await shareAsync(file.uri);
 }

@@ -15,7 +15,7 @@ import { getImageSource } from "./image-source";
 import { saveJpeg } from "./save-jpeg";
 import { createScaledCopy, deleteTemporaryImage } from "./scaled-copy";
 
-export type DisplaySize = Exclude<RenditionSize, "full">;
+export type DisplaySize = Exclude<RenditionSize, "large" | "full">;
 
 const MAX_CACHED_RENDITIONS = 400;
 

@@ -10,6 +10,7 @@ import { defineRoute } from "./base";
 import { consignerContract } from "./consigners";
 import { describingContract } from "./describing";
 import { exportContract } from "./exports";
+import { importContract } from "./imports";
 import {
   folderContract,
   savedLotContract,
@@ -19,6 +20,7 @@ import { lookupContract } from "./lookup";
 import { lotContract } from "./lots";
 import { markerContract } from "./markers";
 import { photoContract } from "./photos";
+import { pickListItemContract } from "./pick-list";
 import { speechContract } from "./speech";
 import { syncContract } from "./sync";
 import { teamContract } from "./team";
@@ -38,9 +40,11 @@ export const contract = {
   export: exportContract,
   folder: folderContract,
   lookup: lookupContract,
+  importJob: importContract,
   lot: lotContract,
   marker: markerContract,
   photo: photoContract,
+  pickListItem: pickListItemContract,
   savedLot: savedLotContract,
   savedPhoto: savedPhotoContract,
   speech: speechContract,

@@ -1,5 +1,15 @@
-import { pickListItemFieldsSchema, pickListItemSchema } from "../entities/pick-list-item";
-import { createListSchema, createPatchResultSchema, createPatchSchema, defineRoute, idInputSchema, listInputSchema } from "./base";
+import {
+  pickListItemFieldsSchema,
+  pickListItemSchema,
+} from "../entities/pick-list-item";
+import {
+  createListSchema,
+  createPatchResultSchema,
+  createPatchSchema,
+  defineRoute,
+  idInputSchema,
+  listInputSchema,
+} from "./base";
 
 export const pickListItemContract = {
   list: defineRoute("GET", "/auctions/{id}/pick-list-items", {

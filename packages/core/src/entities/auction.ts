@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { imageReferenceSchema } from "../media";
 import { amountSchema } from "../money";
+import { PLATFORMS } from "../platforms";
 import { createTextSchema } from "../text";
 import { idSchema, syncedRowSchema } from "./base";
 import { aiInstructionsSchema } from "./company";
@@ -25,6 +26,8 @@ export const auctionFieldsSchema = z.object({
     .regex(/^[12]/, SALE_DATE_MESSAGE)
     .nullable(),
   status: z.enum(EDITABLE_AUCTION_STATUSES),
+  /** Where the catalog will be uploaded; it sets the title length. */
+  platform: z.enum(PLATFORMS).nullable(),
   aiInstructions: aiInstructionsSchema,
   isAutoDescribeEnabled: z.boolean(),
   assignedMemberIds: z.array(idSchema).max(500),
@@ -60,6 +63,7 @@ export const AUCTION_DEFAULTS = {
   description: "",
   saleDate: null,
   status: "draft",
+  platform: null,
   aiInstructions: "",
   isAutoDescribeEnabled: false,
   aiBatch: null,

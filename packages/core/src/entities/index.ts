@@ -4,6 +4,7 @@ import { hasPermission, type Permission, type Role } from "../permissions";
 import { AUCTION_DEFAULTS, auctionSchema } from "./auction";
 import { companySchema } from "./company";
 import { CONSIGNER_DEFAULTS, consignerSchema } from "./consigner";
+import { IMPORT_JOB_DEFAULTS, importJobSchema } from "./import-job";
 import {
   FOLDER_DEFAULTS,
   folderSchema,
@@ -15,6 +16,7 @@ import {
 import { LOT_DEFAULTS, lotSchema } from "./lot";
 import { memberSchema } from "./member";
 import { PHOTO_DEFAULTS, photoSchema } from "./photo";
+import { PICK_LIST_ITEM_DEFAULTS, pickListItemSchema } from "./pick-list-item";
 
 type EntityDefinition = {
   schema: z.ZodObject;
@@ -42,6 +44,17 @@ export const ENTITIES = {
   },
   lot: { schema: lotSchema, scope: "auction", defaults: LOT_DEFAULTS },
   photo: { schema: photoSchema, scope: "auction", defaults: PHOTO_DEFAULTS },
+  pickListItem: {
+    schema: pickListItemSchema,
+    scope: "auction",
+    defaults: PICK_LIST_ITEM_DEFAULTS,
+  },
+  importJob: {
+    schema: importJobSchema,
+    scope: "company",
+    defaults: IMPORT_JOB_DEFAULTS,
+    readPermission: "auction.manage",
+  },
   folder: {
     schema: folderSchema,
     scope: "company",

@@ -16,4 +16,6 @@ export const pickListItemSchema = syncedRowSchema.extend({
 });
 export type PickListItem = z.infer<typeof pickListItemSchema>;
 
-export const PICK_LIST_ITEM_DEFAULTS = { picked: false } satisfies Partial<PickListItem>;
+export const PICK_LIST_ITEM_DEFAULTS = {
+  picked: false,
+} satisfies Partial<PickListItem>;

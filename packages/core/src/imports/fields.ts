@@ -1,5 +1,5 @@
 import type { ImportType } from "../entities/import-job";
-import { AMOUNT_FIELDS } from "../platforms";
+import { AMOUNT_FIELDS, CATALOG_FORMATS, type FormatName } from "../platforms";
 
 export const MAX_IMPORT_ROWS = 10_000;
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
@@ -40,14 +40,39 @@ export const IMPORT_FIELD_LABELS = {
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
 
 const SALE_FIELDS: ImportField[] = [
-  "lotNumber", "saleResult", "hammerPrice", "quantitySold", "quantity", "bidderNumber", "bidderName", "firstName", "lastName",
+  "lotNumber",
+  "saleResult",
+  "hammerPrice",
+  "quantitySold",
+  "quantity",
+  "bidderNumber",
+  "bidderName",
+  "firstName",
+  "lastName",
 ];
 
 export const FIELDS_BY_IMPORT_TYPE: Record<ImportType, ImportField[]> = {
-  auction: ["lotNumber", "title", "description", "quantity", ...AMOUNT_FIELDS, "condition", "dimensions", "location", "consigner", "consignerName", "images"],
+  auction: [
+    "lotNumber",
+    "title",
+    "description",
+    "quantity",
+    ...AMOUNT_FIELDS,
+    "condition",
+    "dimensions",
+    "location",
+    "consigner",
+    "consignerName",
+    "images",
+  ],
   pickList: SALE_FIELDS,
   unsold: SALE_FIELDS,
 };
 
 /** The field that each column is read into; null skips the column. */
 export type ColumnMapping = (ImportField | null)[];
+
+export function getFileHelp(formatName: FormatName, type: ImportType): string {
+  const { fileHelp } = CATALOG_FORMATS[formatName];
+  return type === "auction" ? fileHelp.lots : fileHelp.results;
+}

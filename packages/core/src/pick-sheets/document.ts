@@ -1,5 +1,9 @@
 import { type Html, html } from "../html";
-import { buildPrintDocument, type PaperSize, type PrintDocument } from "../print-document";
+import {
+  buildPrintDocument,
+  type PaperSize,
+  type PrintDocument,
+} from "../print-document";
 import { formatCount } from "../text";
 import type { PickLine, PickSheet } from "./sheets";
 
@@ -39,7 +43,10 @@ function renderLine(line: PickLine, thumbnailUrl: string | undefined): Html {
 }
 
 // The heading is inside `thead` so that it repeats on a bidder's later pages.
-function renderSheet({ bidderNumber, bidderName, lines }: PickSheet, { auctionTitle, getThumbnailUrl }: DocumentOptions): Html {
+function renderSheet(
+  { bidderNumber, bidderName, lines }: PickSheet,
+  { auctionTitle, getThumbnailUrl }: DocumentOptions,
+): Html {
   return html`<section>
     <table>
       <thead>
@@ -55,7 +62,10 @@ function renderSheet({ bidderNumber, bidderName, lines }: PickSheet, { auctionTi
   </section>`;
 }
 
-export function buildPickSheetsDocument(sheets: PickSheet[], options: DocumentOptions): PrintDocument {
+export function buildPickSheetsDocument(
+  sheets: PickSheet[],
+  options: DocumentOptions,
+): PrintDocument {
   return buildPrintDocument({
     title: `${options.auctionTitle} pick sheets`,
     paperSize: options.paperSize,

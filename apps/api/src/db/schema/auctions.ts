@@ -28,6 +28,7 @@ export const auctions = pgTable(
     description: text().notNull(),
     saleDate: date(),
     status: text().$type<Auction["status"]>().notNull(),
+    platform: text().$type<Auction["platform"]>(),
     aiInstructions: text().notNull(),
     isAutoDescribeEnabled: boolean().notNull(),
     aiBatch: jsonb().$type<Auction["aiBatch"]>(),

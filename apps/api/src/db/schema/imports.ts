@@ -1,4 +1,12 @@
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import type { ImportProblem } from "@lotwright/core/contract/imports";
 import type { ImportJob } from "@lotwright/core/entities/import-job";
@@ -27,7 +35,9 @@ export const importJobs = pgTable(
 
 /** Separate from `importJobs`, so that a long list is not synced to devices. */
 export const importReports = pgTable("import_reports", {
-  importJobId: uuid().primaryKey().references(() => importJobs.id, { onDelete: "cascade" }),
+  importJobId: uuid()
+    .primaryKey()
+    .references(() => importJobs.id, { onDelete: "cascade" }),
   problems: jsonb().$type<ImportProblem[]>().notNull(),
 });
 

@@ -13,9 +13,12 @@ import type { StoredRow } from "@/api/db/entity-tables";
 import type { DescriptionRequest } from "@/api/db/schema/description-requests";
 
 /** Makes the model's answer storable and fits it to the field limits. */
-export function normalizeAnswer(answer: CatalogText): CatalogText {
+export function normalizeAnswer(
+  answer: CatalogText,
+  titleLimit = MAX_TITLE_LENGTH,
+): CatalogText {
   return {
-    title: shortenTitle(sanitizeText(answer.title), MAX_TITLE_LENGTH),
+    title: shortenTitle(sanitizeText(answer.title), titleLimit),
     description: truncateAtWord(
       sanitizeText(answer.description),
       MAX_DESCRIPTION_LENGTH,
@@ -36,8 +39,9 @@ export function buildAnswerPatch(
   lot: StoredRow<"lot">,
   answer: CatalogText,
   { queuedVersion, overwrite }: DescriptionRequest,
+  titleLimit: number,
 ): RowPatch<"lot"> {
-  const text = normalizeAnswer(answer);
+  const text = normalizeAnswer(answer, titleLimit);
   const wasEditedMeanwhile = [...AI_TEXT_FIELDS, "isApproved"].some(
     field => (lot.fieldStamps[field]?.version ?? 0) > queuedVersion,
   );

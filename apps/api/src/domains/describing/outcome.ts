@@ -1,4 +1,5 @@
 import type { CatalogText } from "@lotwright/core/entities/lot";
+import { getTitleLimit } from "@lotwright/core/platforms";
 import { CompanyReader } from "@/api/db/company-reader";
 import type { CompanyWriter } from "@/api/db/company-writer";
 import type { DescriptionRequest } from "@/api/db/schema/description-requests";
@@ -93,8 +94,16 @@ export async function saveOutcome(
   });
 
   if (outcome.type === "answer") {
+    const { platform } = await writer.getRow("auction", lot.auctionId, {
+      includeDeleted: true,
+    });
     await writer.updateRow("lot", lot, {
-      ...buildAnswerPatch(lot, outcome.answer, request),
+      ...buildAnswerPatch(
+        lot,
+        outcome.answer,
+        request,
+        getTitleLimit(platform),
+      ),
       aiStatus: "done",
       isAiSample: outcome.isSample,
     });

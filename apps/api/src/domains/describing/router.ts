@@ -1,5 +1,6 @@
 import type { CatalogText } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
+import { getTitleLimit } from "@lotwright/core/platforms";
 import { type MemberContext, memberProcedures } from "@/api/procedures";
 import {
   VisionError,
@@ -25,12 +26,16 @@ function requireVision({ vision }: MemberContext): VisionService {
 async function generatePreview(
   context: MemberContext,
   buildPrompt: () => Promise<VisionPrompt>,
+  titleLimit?: number,
 ): Promise<CatalogText & { isSample: boolean }> {
   try {
     const prompt = await buildPrompt();
     const vision = requireVision(context);
     const answer = await vision.generateText(prompt, context.request.signal);
-    return { ...normalizeAnswer(answer), isSample: vision.isSample };
+    return {
+      ...normalizeAnswer(answer, titleLimit),
+      isSample: vision.isSample,
+    };
   } catch (error) {
     if (!(error instanceof VisionError)) throw error;
     context.logger.warn({ err: error }, "Generating a preview failed");
@@ -65,8 +70,11 @@ export const describingRouter = {
   previewLotText: procedures.previewLotText.handler(
     async ({ context, input: { id, ...overrides } }) => {
       const lot = await context.reader.getRow("lot", id);
-      return generatePreview(context, () =>
-        buildLotPrompt(context.reader, context.media, lot, overrides),
+      const auction = await context.reader.getRow("auction", lot.auctionId);
+      return generatePreview(
+        context,
+        () => buildLotPrompt(context.reader, context.media, lot, overrides),
+        getTitleLimit(auction.platform),
       );
     },
   ),

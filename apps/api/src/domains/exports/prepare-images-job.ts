@@ -23,19 +23,32 @@ type PrepareImagesPayload = {
 /** Caches the export renditions, so that a ZIP only has to read them. */
 export const prepareImagesJob: Job<PrepareImagesPayload> = {
   name: "prepare-export-images",
-  async run({ database, media }, { companyId, auctionId, photoId, format }, signal) {
+  async run(
+    { database, media },
+    { companyId, auctionId, photoId, format },
+    signal,
+  ) {
     const reader = new CompanyReader(database, companyId);
     const auction = await reader.findRow("auction", auctionId);
     if (!auction) return;
 
-    const { photoSize } = CATALOG_FORMATS[format ?? auction.platform ?? "standard"];
+    const { photoSize } =
+      CATALOG_FORMATS[format ?? auction.platform ?? "standard"];
     const uploadedPhotos = await reader.listRows(
       "photo",
-      and(photoId ? eq(photos.id, photoId) : eq(photos.auctionId, auctionId), isNotNull(photos.storageKey)),
+      and(
+        photoId ? eq(photos.id, photoId) : eq(photos.auctionId, auctionId),
+        isNotNull(photos.storageKey),
+      ),
     );
     for (const photo of uploadedPhotos) {
       if (signal.aborted) return;
-      await readExportImage(media, companyId, imageReferenceSchema.parse(photo), photoSize);
+      await readExportImage(
+        media,
+        companyId,
+        imageReferenceSchema.parse(photo),
+        photoSize,
+      );
     }
   },
 };
@@ -47,13 +60,25 @@ export function scheduleImagePreparation(
   delayMs = 0,
 ): Promise<void> {
   const { name } = prepareImagesJob;
-  return enqueueJob(database, prepareImagesJob, { companyId, ...request }, {
-    queueName: name,
-    jobKey: `${name}:${request.photoId ?? request.auctionId}`,
-    delayMs,
-  });
+  return enqueueJob(
+    database,
+    prepareImagesJob,
+    { companyId, ...request },
+    {
+      queueName: name,
+      jobKey: `${name}:${request.photoId ?? request.auctionId}`,
+      delayMs,
+    },
+  );
 }
 
-export function scheduleEditedPhotoRender(reader: CompanyReader, { id, auctionId }: Photo): Promise<void> {
-  return scheduleImagePreparation(reader, { auctionId, photoId: id }, EDIT_DEBOUNCE_MS);
+export function scheduleEditedPhotoRender(
+  reader: CompanyReader,
+  { id, auctionId }: Photo,
+): Promise<void> {
+  return scheduleImagePreparation(
+    reader,
+    { auctionId, photoId: id },
+    EDIT_DEBOUNCE_MS,
+  );
 }

@@ -15,40 +15,76 @@ const procedures = memberProcedures.export;
 
 function formatPickSheetsCsv(sheets: PickSheet[]): string {
   return formatCsv([
-    ["BidderNumber", "BidderName", "LotNumber", "Title", "Quantity", "Location", "Picked"],
+    [
+      "BidderNumber",
+      "BidderName",
+      "LotNumber",
+      "Title",
+      "Quantity",
+      "Location",
+      "Picked",
+    ],
     ...sheets.flatMap(({ bidderNumber, bidderName, lines }) =>
       lines.map(({ item, lotNumber, title, location }) => [
-        bidderNumber, bidderName, lotNumber, title, item.quantity, location, item.picked ? "Yes" : "No",
+        bidderNumber,
+        bidderName,
+        lotNumber,
+        title,
+        item.quantity,
+        location,
+        item.picked ? "Yes" : "No",
       ]),
     ),
   ]);
 }
 
 export const exportRouter = {
-  getLotsCsv: procedures.getLotsCsv.handler(async ({ context: { reader }, input }) => {
-    const auction = await reader.getRow("auction", input.id);
-    const csv = formatCatalogCsv(await loadCatalog(reader, auction.id), CATALOG_FORMATS[input.format]);
-    return createCsvFile(csv, auction.title, "lots.csv");
-  }),
+  getLotsCsv: procedures.getLotsCsv.handler(
+    async ({ context: { reader }, input }) => {
+      const auction = await reader.getRow("auction", input.id);
+      const csv = formatCatalogCsv(
+        await loadCatalog(reader, auction.id),
+        CATALOG_FORMATS[input.format],
+      );
+      return createCsvFile(csv, auction.title, "lots.csv");
+    },
+  ),
 
-  getImagesZip: procedures.getImagesZip.handler(async ({ context: { reader, media, resHeaders }, input }) => {
-    const auction = await reader.getRow("auction", input.id);
-    const catalog = await loadCatalog(reader, auction.id);
-    const filename = buildFilename(auction.title, "photos.zip");
-    resHeaders?.set("content-type", "application/zip");
-    resHeaders?.set("content-disposition", `attachment; filename="${filename}"`);
-    return streamImagesZip(media, reader.companyId, catalog, CATALOG_FORMATS[input.format]);
-  }),
+  getImagesZip: procedures.getImagesZip.handler(
+    async ({ context: { reader, media, resHeaders }, input }) => {
+      const auction = await reader.getRow("auction", input.id);
+      const catalog = await loadCatalog(reader, auction.id);
+      const filename = buildFilename(auction.title, "photos.zip");
+      resHeaders?.set("content-type", "application/zip");
+      resHeaders?.set(
+        "content-disposition",
+        `attachment; filename="${filename}"`,
+      );
+      return streamImagesZip(
+        media,
+        reader.companyId,
+        catalog,
+        CATALOG_FORMATS[input.format],
+      );
+    },
+  ),
 
-  prepareImages: procedures.prepareImages.handler(async ({ context: { reader }, input }) => {
-    const auction = await reader.getRow("auction", input.id);
-    await scheduleImagePreparation(reader, { auctionId: auction.id, format: input.format });
-    return { status: "queued" };
-  }),
+  prepareImages: procedures.prepareImages.handler(
+    async ({ context: { reader }, input }) => {
+      const auction = await reader.getRow("auction", input.id);
+      await scheduleImagePreparation(reader, {
+        auctionId: auction.id,
+        format: input.format,
+      });
+      return { status: "queued" };
+    },
+  ),
 
-  getPickSheetsCsv: procedures.getPickSheetsCsv.handler(async ({ context: { reader }, input }) => {
-    const auction = await reader.getRow("auction", input.id);
-    const csv = formatPickSheetsCsv(await loadPickSheets(reader, auction.id));
-    return createCsvFile(csv, auction.title, "pick-sheets.csv");
-  }),
+  getPickSheetsCsv: procedures.getPickSheetsCsv.handler(
+    async ({ context: { reader }, input }) => {
+      const auction = await reader.getRow("auction", input.id);
+      const csv = formatPickSheetsCsv(await loadPickSheets(reader, auction.id));
+      return createCsvFile(csv, auction.title, "pick-sheets.csv");
+    },
+  ),
 };

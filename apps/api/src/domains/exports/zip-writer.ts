@@ -26,23 +26,41 @@ function countBytes(chunks: Buffer[]): number {
   return chunks.reduce((total, chunk) => total + chunk.length, 0);
 }
 
-function buildHeaders({ filename, chunks }: ZipEntry, offset: number, date: Date): { localHeader: Buffer; directoryHeader: Buffer } {
+function buildHeaders(
+  { filename, chunks }: ZipEntry,
+  offset: number,
+  date: Date,
+): { localHeader: Buffer; directoryHeader: Buffer } {
   const name = Buffer.from(filename);
   const size = countBytes(chunks);
   const isZip64 = offset >= MAX_UINT32;
-  const extraField = isZip64 ? packIntegers({ tag: [2, 1], size: [2, 8], offset: [8, offset] }) : Buffer.alloc(0);
+  const extraField = isZip64
+    ? packIntegers({ tag: [2, 1], size: [2, 8], offset: [8, offset] })
+    : Buffer.alloc(0);
   const sharedFields: Record<string, IntegerField> = {
     versionNeeded: [2, isZip64 ? ZIP64_VERSION : STORED_VERSION],
     flags: [2, UTF8_FILENAME_FLAG],
     compressionMethod: [2, 0],
     dosTime: [2, (date.getHours() << 11) | (date.getMinutes() << 5)],
-    dosDate: [2, ((date.getFullYear() - 1980) << 9) | ((date.getMonth() + 1) << 5) | date.getDate()],
-    checksum: [4, chunks.reduce((checksum, chunk) => crc32(chunk, checksum), 0)],
+    dosDate: [
+      2,
+      ((date.getFullYear() - 1980) << 9) |
+        ((date.getMonth() + 1) << 5) |
+        date.getDate(),
+    ],
+    checksum: [
+      4,
+      chunks.reduce((checksum, chunk) => crc32(chunk, checksum), 0),
+    ],
     compressedSize: [4, size],
     uncompressedSize: [4, size],
     nameLength: [2, name.length],
   };
-  const localFields = packIntegers({ signature: [4, 0x04034b50], ...sharedFields, extraLength: [2, 0] });
+  const localFields = packIntegers({
+    signature: [4, 0x04034b50],
+    ...sharedFields,
+    extraLength: [2, 0],
+  });
   const directoryFields = packIntegers({
     signature: [4, 0x02014b50],
     versionMadeBy: [2, ZIP64_VERSION],
@@ -60,7 +78,11 @@ function buildHeaders({ filename, chunks }: ZipEntry, offset: number, date: Date
   };
 }
 
-function buildEndRecords(entryCount: number, directoryOffset: number, directorySize: number): Buffer[] {
+function buildEndRecords(
+  entryCount: number,
+  directoryOffset: number,
+  directorySize: number,
+): Buffer[] {
   const endRecord = packIntegers({
     signature: [4, 0x06054b50],
     diskNumbers: [4, 0],
@@ -70,7 +92,8 @@ function buildEndRecords(entryCount: number, directoryOffset: number, directoryS
     directoryOffset: [4, Math.min(directoryOffset, MAX_UINT32)],
     commentLength: [2, 0],
   });
-  if (entryCount < MAX_UINT16 && directoryOffset < MAX_UINT32) return [endRecord];
+  if (entryCount < MAX_UINT16 && directoryOffset < MAX_UINT32)
+    return [endRecord];
 
   const zip64Record = packIntegers({
     signature: [4, 0x06064b50],
@@ -93,7 +116,9 @@ function buildEndRecords(entryCount: number, directoryOffset: number, directoryS
 }
 
 /** Streams a ZIP, with Zip64 records past 4 GiB or 65,534 entries. Each entry must be under 4 GiB. */
-export async function* generateZip(entries: AsyncIterable<ZipEntry>): AsyncGenerator<Buffer> {
+export async function* generateZip(
+  entries: AsyncIterable<ZipEntry>,
+): AsyncGenerator<Buffer> {
   const date = new Date();
   const directory: Buffer[] = [];
   let offset = 0;
@@ -104,5 +129,8 @@ export async function* generateZip(entries: AsyncIterable<ZipEntry>): AsyncGener
     yield localHeader;
     yield* entry.chunks;
   }
-  yield Buffer.concat([...directory, ...buildEndRecords(directory.length, offset, countBytes(directory))]);
+  yield Buffer.concat([
+    ...directory,
+    ...buildEndRecords(directory.length, offset, countBytes(directory)),
+  ]);
 }

@@ -19,8 +19,13 @@ export function isPublicAddress(address: string): boolean {
 const lookupPublicAddress: LookupFunction = (hostname, options, callback) => {
   lookup(hostname, options, (error, result, family) => {
     if (error) return callback(error, result, family);
-    const addresses = typeof result === "string" ? [result] : result.map(({ address }) => address);
-    const refusal = addresses.every(isPublicAddress) ? null : new DownloadError(PRIVATE_ADDRESS_MESSAGE);
+    const addresses =
+      typeof result === "string"
+        ? [result]
+        : result.map(({ address }) => address);
+    const refusal = addresses.every(isPublicAddress)
+      ? null
+      : new DownloadError(PRIVATE_ADDRESS_MESSAGE);
     callback(refusal, result, family);
   });
 };
@@ -29,12 +34,14 @@ const publicAgent = new Agent({ connect: { lookup: lookupPublicAddress } });
 const unrestrictedAgent = new Agent();
 
 function selectAgent(url: URL, allowedHosts: string[]): Agent {
-  if (!/^https?:$/.test(url.protocol)) throw new DownloadError("it is not a web address");
+  if (!/^https?:$/.test(url.protocol))
+    throw new DownloadError("it is not a web address");
   if (allowedHosts.includes(url.host)) return unrestrictedAgent;
 
   // A socket does not call `lookup` for an IP literal.
   const address = url.hostname.replace(/^\[|\]$/g, "");
-  if (isIP(address) && !isPublicAddress(address)) throw new DownloadError(PRIVATE_ADDRESS_MESSAGE);
+  if (isIP(address) && !isPublicAddress(address))
+    throw new DownloadError(PRIVATE_ADDRESS_MESSAGE);
   return publicAgent;
 }
 
@@ -46,13 +53,29 @@ type FetchOptions = {
 };
 
 /** Downloads an untrusted URL, checking the address again after each redirect. */
-export async function fetchImage(imageUrl: string, { allowedHosts, maxBytes = MAX_PHOTO_BYTES, timeoutMs = 30_000 }: FetchOptions): Promise<Buffer> {
+export async function fetchImage(
+  imageUrl: string,
+  {
+    allowedHosts,
+    maxBytes = MAX_PHOTO_BYTES,
+    timeoutMs = 30_000,
+  }: FetchOptions,
+): Promise<Buffer> {
   const signal = AbortSignal.timeout(timeoutMs);
   let url = new URL(imageUrl);
-  for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
-    const response = await fetch(url, { dispatcher: selectAgent(url, allowedHosts), redirect: "manual", signal });
+  for (
+    let redirectCount = 0;
+    redirectCount <= MAX_REDIRECT_COUNT;
+    redirectCount += 1
+  ) {
+    const response = await fetch(url, {
+      dispatcher: selectAgent(url, allowedHosts),
+      redirect: "manual",
+      signal,
+    });
     const location = response.headers.get("location");
-    if (!location || !REDIRECT_STATUSES.includes(response.status)) return readResponseBody(response, maxBytes);
+    if (!location || !REDIRECT_STATUSES.includes(response.status))
+      return readResponseBody(response, maxBytes);
     await response.body?.cancel();
     url = new URL(location, url);
   }

@@ -12,7 +12,11 @@ import { describeDownloadError } from "@/api/services/feed/download";
 import { isImageUrl } from "./catalog/plan-photos";
 import { fetchImage } from "./fetch-image";
 import { loadTarget, type PlannedPhoto } from "./plan";
-import { getStagedImageFilename, type ImportReference, readStagedFile } from "./staging";
+import {
+  getStagedImageFilename,
+  type ImportReference,
+  readStagedFile,
+} from "./staging";
 
 const IMAGE_CONCURRENCY = 4;
 
@@ -33,7 +37,10 @@ export class PhotoImporter {
   ) {}
 
   /** Rejects with the first error, including one from `onProgress`, after the active downloads settle. */
-  async storeImages(photos: PlannedPhoto[], onProgress: (processedCount: number) => Promise<void>): Promise<void> {
+  async storeImages(
+    photos: PlannedPhoto[],
+    onProgress: (processedCount: number) => Promise<void>,
+  ): Promise<void> {
     const errors: unknown[] = [];
     await pMap(
       photos,
@@ -52,7 +59,11 @@ export class PhotoImporter {
   }
 
   /** Appends the stored images among `photos` to their lots, and returns their count. */
-  async insertRows(writer: CompanyWriter, auctionId: string, photos: PlannedPhoto[]): Promise<number> {
+  async insertRows(
+    writer: CompanyWriter,
+    auctionId: string,
+    photos: PlannedPhoto[],
+  ): Promise<number> {
     if (photos.length === 0) return 0;
     const target = await loadTarget(writer, auctionId);
     const existingByLotId = groupItems(target.photos, photo => photo.lotId);
@@ -62,33 +73,47 @@ export class PhotoImporter {
       const existingPhotos = existingByLotId.get(lot.id) ?? [];
       return (plannedByLotNumber.get(lot.lotNumber) ?? [])
         .filter(photo => this.imagesByKey.has(getPhotoKey(photo)))
-        .map((photo, index): NewRow<"photo"> => ({
-          ...this.imagesByKey.get(getPhotoKey(photo)),
-          auctionId,
-          lotId: lot.id,
-          fingerprint: photo.fingerprint,
-          uploadState: "uploaded",
-          capturedAt: writer.timestamp,
-          sortKey: getAppendSortKey(existingPhotos) + index,
-          position: existingPhotos.length + index + 1,
-        }));
+        .map(
+          (photo, index): NewRow<"photo"> => ({
+            ...this.imagesByKey.get(getPhotoKey(photo)),
+            auctionId,
+            lotId: lot.id,
+            fingerprint: photo.fingerprint,
+            uploadState: "uploaded",
+            capturedAt: writer.timestamp,
+            sortKey: getAppendSortKey(existingPhotos) + index,
+            position: existingPhotos.length + index + 1,
+          }),
+        );
     });
     await writer.insertRows("photo", newRows);
     return newRows.length;
   }
 
   async deleteImages(): Promise<void> {
-    for (const { storageKey } of this.imagesByKey.values()) await deleteImage(this.context.media, this.reference.companyId, storageKey);
+    for (const { storageKey } of this.imagesByKey.values())
+      await deleteImage(
+        this.context.media,
+        this.reference.companyId,
+        storageKey,
+      );
   }
 
   private async storePhoto(photo: PlannedPhoto): Promise<void> {
     try {
       const bytes = await this.readSource(photo.source);
-      const image = await storeImage(this.context.media, this.reference.companyId, bytes);
+      const image = await storeImage(
+        this.context.media,
+        this.reference.companyId,
+        bytes,
+      );
       this.imagesByKey.set(getPhotoKey(photo), image);
     } catch (error) {
       if (!isApiError(error)) throw error;
-      this.problems.push({ rowNumber: photo.rowNumber, message: `The photo ${photo.source} was left out: ${error.message}` });
+      this.problems.push({
+        rowNumber: photo.rowNumber,
+        message: `The photo ${photo.source} was left out: ${error.message}`,
+      });
     }
   }
 
@@ -99,7 +124,11 @@ export class PhotoImporter {
         throw createApiError("BAD_REQUEST", describeDownloadError(error));
       });
     }
-    const bytes = await readStagedFile(this.context, this.reference, getStagedImageFilename(source));
+    const bytes = await readStagedFile(
+      this.context,
+      this.reference,
+      getStagedImageFilename(source),
+    );
     if (!bytes) throw createApiError("NOT_FOUND", "it was not uploaded");
     return bytes;
   }

@@ -29,10 +29,16 @@ export type PlannedPhoto = {
 };
 
 /** What an import would do. The preview shows it, and the job applies it. */
-export type ImportPlan = Pick<ImportPreview, "statistics" | "notes" | "problems" | "replacements"> & {
+export type ImportPlan = Pick<
+  ImportPreview,
+  "statistics" | "notes" | "problems" | "replacements"
+> & {
   acceptedRows: ImportPreview["sampleRows"];
   photos: PlannedPhoto[];
-  writeRows(writer: CompanyWriter, auction: StoredRow<"auction">): Promise<void>;
+  writeRows(
+    writer: CompanyWriter,
+    auction: StoredRow<"auction">,
+  ): Promise<void>;
 };
 
 /** The current contents of the target auction; empty for a new one. */
@@ -44,16 +50,25 @@ export type ImportTarget = {
   pickListItems: StoredRow<"pickListItem">[];
 };
 
-export async function loadTarget(reader: CompanyReader, auctionId: string | undefined): Promise<ImportTarget> {
+export async function loadTarget(
+  reader: CompanyReader,
+  auctionId: string | undefined,
+): Promise<ImportTarget> {
   if (auctionId) await getWritableAuction(reader, auctionId);
 
-  async function listRows<Name extends "lot" | "consigner" | "photo" | "pickListItem">(entity: Name): Promise<StoredRow<Name>[]> {
-    return auctionId ? reader.listRows(entity, eq(ENTITY_TABLES[entity].auctionId, auctionId)) : [];
+  async function listRows<
+    Name extends "lot" | "consigner" | "photo" | "pickListItem",
+  >(entity: Name): Promise<StoredRow<Name>[]> {
+    return auctionId
+      ? reader.listRows(entity, eq(ENTITY_TABLES[entity].auctionId, auctionId))
+      : [];
   }
 
   return {
     currency: (await reader.getRow("company", reader.companyId)).currency,
-    lotsByNumber: new Map((await listRows("lot")).map(lot => [lot.lotNumber, lot])),
+    lotsByNumber: new Map(
+      (await listRows("lot")).map(lot => [lot.lotNumber, lot]),
+    ),
     consigners: await listRows("consigner"),
     photos: await listRows("photo"),
     pickListItems: await listRows("pickListItem"),

@@ -1,4 +1,7 @@
-import type { ImportPreview, ImportRequest } from "@lotwright/core/contract/imports";
+import type {
+  ImportPreview,
+  ImportRequest,
+} from "@lotwright/core/contract/imports";
 import { createApiError } from "@lotwright/core/errors";
 import { getFileHelp } from "@lotwright/core/imports/fields";
 import { sanitizeText } from "@lotwright/core/text";
@@ -15,18 +18,33 @@ const SAMPLE_ROW_COUNT = 5;
 const MAX_LISTED_COUNT = 20;
 const MAX_EXAMPLE_LENGTH = 40;
 
-async function readSource(feeds: Services["feeds"], { file, externalId, platform, type }: ImportRequest): Promise<Buffer> {
+async function readSource(
+  feeds: Services["feeds"],
+  { file, externalId, platform, type }: ImportRequest,
+): Promise<Buffer> {
   if (file) return Buffer.from(await file.arrayBuffer());
-  if (!externalId) throw createApiError("BAD_REQUEST", "Choose a file or enter an auction ID");
+  if (!externalId)
+    throw createApiError("BAD_REQUEST", "Choose a file or enter an auction ID");
 
   const feed = platform === "standard" ? null : feeds[platform];
-  if (!feed) throw createApiError("NOT_CONFIGURED", `Importing by auction ID is not set up on your server. ${getFileHelp(platform, type)}`);
+  if (!feed)
+    throw createApiError(
+      "NOT_CONFIGURED",
+      `Importing by auction ID is not set up on your server. ${getFileHelp(platform, type)}`,
+    );
   return feed.fetchTable(externalId, type);
 }
 
-export async function readImportInput(feeds: Services["feeds"], request: ImportRequest): Promise<ImportInput> {
+export async function readImportInput(
+  feeds: Services["feeds"],
+  request: ImportRequest,
+): Promise<ImportInput> {
   const { type, auctionId, externalId, imageNames = "" } = request;
-  if (type !== "auction" && !auctionId) throw createApiError("BAD_REQUEST", "Choose the auction that this file belongs to");
+  if (type !== "auction" && !auctionId)
+    throw createApiError(
+      "BAD_REQUEST",
+      "Choose the auction that this file belongs to",
+    );
 
   return {
     type,
@@ -38,20 +56,37 @@ export async function readImportInput(feeds: Services["feeds"], request: ImportR
   };
 }
 
-export async function planImport(reader: CompanyReader, input: ImportInput): Promise<ImportPlan> {
+export async function planImport(
+  reader: CompanyReader,
+  input: ImportInput,
+): Promise<ImportPlan> {
   const target = await loadTarget(reader, input.auctionId);
-  return input.type === "auction" ? planCatalog(input, target) : planSale(input, target);
+  return input.type === "auction"
+    ? planCatalog(input, target)
+    : planSale(input, target);
 }
 
-export async function previewImport(reader: CompanyReader, input: ImportInput): Promise<ImportPreview> {
+export async function previewImport(
+  reader: CompanyReader,
+  input: ImportInput,
+): Promise<ImportPreview> {
   const { table } = input;
   const mappingError = getMappingError(table.mapping, input.type);
-  const plan = await planImport(reader, mappingError ? { ...input, imageNames: [], table: { ...table, rows: [] } } : input);
+  const plan = await planImport(
+    reader,
+    mappingError
+      ? { ...input, imageNames: [], table: { ...table, rows: [] } }
+      : input,
+  );
 
   return {
     columns: table.headers.map((header, index) => ({
       header: header || `Column ${index + 1}`,
-      example: table.rows.find(({ cells }) => cells[index])?.cells[index]?.slice(0, MAX_EXAMPLE_LENGTH).replace(/\s+/g, " ") ?? "",
+      example:
+        table.rows
+          .find(({ cells }) => cells[index])
+          ?.cells[index]?.slice(0, MAX_EXAMPLE_LENGTH)
+          .replace(/\s+/g, " ") ?? "",
       field: table.mapping[index] ?? null,
     })),
     mappingError,

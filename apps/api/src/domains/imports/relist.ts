@@ -2,7 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { eq, inArray } from "drizzle-orm";
 
-import { photoContentSchema, snapshotSchema } from "@lotwright/core/entities/library";
+import { groupItems } from "@lotwright/core/collections";
+import {
+  photoContentSchema,
+  snapshotSchema,
+} from "@lotwright/core/entities/library";
 import { compareLots, type Lot } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
 import type { CompanyWriter } from "@/api/db/company-writer";
@@ -12,22 +16,46 @@ import { getWritableAuction } from "@/api/domains/auctions/writable-auction";
 import { assignNextLotNumbers } from "@/api/domains/lots/numbering";
 import { ImageCopier } from "@/api/images/image-copier";
 import type { MemberContext } from "@/api/procedures";
-import { groupItems } from "@lotwright/core/collections";
 
 /** Maps each consigner id of `lots` to the target auction's consigner with the same code, created if missing. */
-async function copyConsigners(writer: CompanyWriter, lots: Lot[], auctionId: string): Promise<Map<string | null, string>> {
+async function copyConsigners(
+  writer: CompanyWriter,
+  lots: Lot[],
+  auctionId: string,
+): Promise<Map<string | null, string>> {
   const sourceIds = lots.flatMap(lot => lot.consignerId ?? []);
-  const sources = await writer.listRows("consigner", inArray(consigners.id, sourceIds));
-  const targets = await writer.listRows("consigner", eq(consigners.auctionId, auctionId));
+  const sources = await writer.listRows(
+    "consigner",
+    inArray(consigners.id, sourceIds),
+  );
+  const targets = await writer.listRows(
+    "consigner",
+    eq(consigners.auctionId, auctionId),
+  );
   const targetsByCode = new Map(targets.map(target => [target.code, target]));
   const targetIds = new Map<string | null, string>();
 
   for (const { id, code, name, note, commissionPct } of sources) {
-    const target = targetsByCode.get(code) ?? (await writer.insertRow("consigner", { auctionId, code, name, note, commissionPct }));
+    const target =
+      targetsByCode.get(code) ??
+      (await writer.insertRow("consigner", {
+        auctionId,
+        code,
+        name,
+        note,
+        commissionPct,
+      }));
     // An imported consigner has its code as its name, which matches any name.
-    const distinctNames = new Set([code, name.toUpperCase(), target.name.toUpperCase()]);
+    const distinctNames = new Set([
+      code,
+      name.toUpperCase(),
+      target.name.toUpperCase(),
+    ]);
     if (distinctNames.size > 2)
-      throw createApiError("CONFLICT", `The code ${code} is ${name} here but ${target.name} in that auction. Change one of the codes first.`);
+      throw createApiError(
+        "CONFLICT",
+        `The code ${code} is ${name} here but ${target.name} in that auction. Change one of the codes first.`,
+      );
     targetsByCode.set(code, target);
     targetIds.set(id, target.id);
   }
@@ -35,15 +63,32 @@ async function copyConsigners(writer: CompanyWriter, lots: Lot[], auctionId: str
 }
 
 /** Copies unsold lots to the end of another auction, without their results. */
-export async function relistLots(context: MemberContext, lotIds: string[], auctionId: string): Promise<Lot[]> {
+export async function relistLots(
+  context: MemberContext,
+  lotIds: string[],
+  auctionId: string,
+): Promise<Lot[]> {
   const { reader } = context;
-  const lots = (await reader.getRows("lot", [...new Set(lotIds)])).sort(compareLots);
-  if (lots.some(lot => lot.saleResult !== "unsold" || lot.auctionId === auctionId))
-    throw createApiError("BAD_REQUEST", "Only unsold lots can be relisted, and only in another auction");
+  const lots = (await reader.getRows("lot", [...new Set(lotIds)])).sort(
+    compareLots,
+  );
+  if (
+    lots.some(lot => lot.saleResult !== "unsold" || lot.auctionId === auctionId)
+  )
+    throw createApiError(
+      "BAD_REQUEST",
+      "Only unsold lots can be relisted, and only in another auction",
+    );
 
-  const sourcePhotos = await reader.listRows("photo", inArray(photos.lotId, lotIds));
+  const sourcePhotos = await reader.listRows(
+    "photo",
+    inArray(photos.lotId, lotIds),
+  );
   if (sourcePhotos.some(photo => !photo.storageKey))
-    throw createApiError("CONFLICT", "Some photos of these lots are still uploading");
+    throw createApiError(
+      "CONFLICT",
+      "Some photos of these lots are still uploading",
+    );
 
   const photosByLotId = groupItems(sourcePhotos, photo => photo.lotId);
   const copies = lots.map(lot => ({ lot, lotId: randomUUID() }));
@@ -51,7 +96,10 @@ export async function relistLots(context: MemberContext, lotIds: string[], aucti
   const newPhotos = copies.flatMap(({ lot, lotId }) =>
     (photosByLotId.get(lot.id) ?? []).map(photo => ({
       ...copier.planCopy(photoContentSchema.parse(photo)),
-      auctionId, lotId, sortKey: photo.position, position: photo.position,
+      auctionId,
+      lotId,
+      sortKey: photo.position,
+      position: photo.position,
     })),
   );
 
@@ -70,7 +118,10 @@ export async function relistLots(context: MemberContext, lotIds: string[], aucti
       isAiSample: lot.isAiSample,
       isApproved: lot.isApproved,
     }));
-    const insertedLots = await writer.insertRows("lot", await assignNextLotNumbers(writer, auction, newLots));
+    const insertedLots = await writer.insertRows(
+      "lot",
+      await assignNextLotNumbers(writer, auction, newLots),
+    );
     await writer.insertRows("photo", newPhotos);
     return insertedLots;
   });

@@ -9,7 +9,10 @@ export type ImportReference = { companyId: string; importId: string };
 
 export const INPUT_FILENAME = "input.json";
 
-export function getStagingDirectory({ companyId, importId }: ImportReference): string {
+export function getStagingDirectory({
+  companyId,
+  importId,
+}: ImportReference): string {
   return `${companyId}/imports/${importId}`;
 }
 
@@ -21,15 +24,28 @@ export function getStagedImageFilename(imageName: string): string {
 /** Deletes the files of an import that was never started. */
 export const deleteStagedFilesJob: Job<ImportReference> = {
   name: "delete-staged-import-files",
-  run: ({ media }, reference) => media.deleteDirectory(getStagingDirectory(reference)),
+  run: ({ media }, reference) =>
+    media.deleteDirectory(getStagingDirectory(reference)),
 };
 
-export async function stageFile({ database, media }: ServerContext, reference: ImportReference, filename: string, bytes: Uint8Array): Promise<void> {
+export async function stageFile(
+  { database, media }: ServerContext,
+  reference: ImportReference,
+  filename: string,
+  bytes: Uint8Array,
+): Promise<void> {
   const directory = getStagingDirectory(reference);
-  await enqueueJob(database, deleteStagedFilesJob, reference, { jobKey: directory, delayMs: STAGING_RETENTION_MS });
+  await enqueueJob(database, deleteStagedFilesJob, reference, {
+    jobKey: directory,
+    delayMs: STAGING_RETENTION_MS,
+  });
   await media.writeObject(`${directory}/${filename}`, bytes);
 }
 
-export function readStagedFile({ media }: ServerContext, reference: ImportReference, filename: string): Promise<Buffer | null> {
+export function readStagedFile(
+  { media }: ServerContext,
+  reference: ImportReference,
+  filename: string,
+): Promise<Buffer | null> {
   return media.readObject(`${getStagingDirectory(reference)}/${filename}`);
 }

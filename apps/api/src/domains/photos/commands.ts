@@ -10,6 +10,7 @@ import type { CompanyWriter, RowPatch } from "@/api/db/company-writer";
 import { recordConflicts } from "@/api/db/conflicts";
 import type { StoredRow } from "@/api/db/entity-tables";
 import { scheduleAutoDescribe } from "@/api/domains/describing/auto-describe-job";
+import { scheduleEditedPhotoRender } from "@/api/domains/exports/prepare-images-job";
 import { getWritableLot } from "@/api/domains/lots/queries";
 
 import { listLotPhotos } from "./queries";
@@ -85,6 +86,8 @@ export async function updatePhoto(
 ): Promise<ApiOutputs["photo"]["update"]> {
   const photo = await getWritablePhoto(writer, id);
   const conflicts = await recordConflicts(writer, photo, patch, baseVersion);
+  if (patch.rotation || patch.crop)
+    await scheduleEditedPhotoRender(writer, photo);
   const appendColumns =
     patch.lotId && patch.lotId !== photo.lotId
       ? await getAppendColumns(writer, patch.lotId)

@@ -14,12 +14,21 @@ export const pickListItemRouter = {
     return paginateItems(items, input.cursor);
   }),
 
-  update: procedures.update.handler(({ context, input: { id, baseVersion, ...patch } }) =>
-    context.runWrite(async writer => {
-      const item = await writer.getRow("pickListItem", id);
-      await getWritableAuction(writer, item.auctionId);
-      const conflicts = await recordConflicts(writer, item, patch, baseVersion);
-      return { ...(await writer.updateRow("pickListItem", item, patch)), conflicts };
-    }),
+  update: procedures.update.handler(
+    ({ context, input: { id, baseVersion, ...patch } }) =>
+      context.runWrite(async writer => {
+        const item = await writer.getRow("pickListItem", id);
+        await getWritableAuction(writer, item.auctionId);
+        const conflicts = await recordConflicts(
+          writer,
+          item,
+          patch,
+          baseVersion,
+        );
+        return {
+          ...(await writer.updateRow("pickListItem", item, patch)),
+          conflicts,
+        };
+      }),
   ),
 };

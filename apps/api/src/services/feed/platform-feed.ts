@@ -15,12 +15,19 @@ const FEED_TIMEOUT_MS = 60_000;
 export function createHttpFeed(urlTemplate: string): PlatformFeed {
   return {
     async fetchTable(externalId, type) {
-      const url = urlTemplate.replaceAll("{id}", encodeURIComponent(externalId)).replaceAll("{type}", type);
+      const url = urlTemplate
+        .replaceAll("{id}", encodeURIComponent(externalId))
+        .replaceAll("{type}", type);
       try {
-        const response = await fetch(url, { signal: AbortSignal.timeout(FEED_TIMEOUT_MS) });
+        const response = await fetch(url, {
+          signal: AbortSignal.timeout(FEED_TIMEOUT_MS),
+        });
         return await readResponseBody(response, MAX_IMPORT_BYTES);
       } catch (error) {
-        throw createApiError("BAD_REQUEST", `Auction ${externalId} could not be fetched: ${describeDownloadError(error)}`);
+        throw createApiError(
+          "BAD_REQUEST",
+          `Auction ${externalId} could not be fetched: ${describeDownloadError(error)}`,
+        );
       }
     },
   };

@@ -75,6 +75,12 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
             label: "Edit auction",
             onPress: () => setOpenDialog("details"),
           },
+          {
+            icon: "list-checks",
+            label: "Pick lots",
+            onPress: () =>
+              navigation.navigate("PickSheets", { auctionId: auction.id }),
+          },
           canAssign && {
             icon: "users-round",
             label: "Assign team",

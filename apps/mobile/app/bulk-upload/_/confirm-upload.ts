@@ -1,5 +1,5 @@
 import type { PhotoGroup } from "@lotwright/core/bulk-upload/types";
-import { formatCount } from "@lotwright/core/text";
+import { formatCount, formatMegabytes } from "@lotwright/core/text";
 import { requestChoice } from "@/components/ui/choice-dialog";
 import { listIncludedPhotos, saveGroups } from "@/lib/bulk-upload/save-groups";
 import {
@@ -11,10 +11,6 @@ import { resetUploadTotal } from "@/lib/bulk-upload/upload-progress";
 import { showPhotoSaveError } from "@/lib/catalog/photo-actions";
 import { getFreeByteCount } from "@/lib/device/free-storage";
 import { preventInterruption } from "@/lib/device/prevent-interruption";
-
-function formatMegabytes(byteCount: number): string {
-  return formatCount(Math.ceil(byteCount / 1e6), "MB", "MB");
-}
 
 async function checkFreeStorage(
   photos: readonly DraftPhoto[],

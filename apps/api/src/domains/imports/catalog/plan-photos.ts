@@ -31,39 +31,88 @@ function compareFilenames(left: string, right: string): number {
 }
 
 /** Matches each row to its URLs and named files, or else to the files named after its lot. */
-export function planPhotos(records: LotRecord[], imageNames: string[], target: ImportTarget): PhotoPlan {
-  const namesByKey = new Map(imageNames.map(name => [normalizeFilename(name), name]));
-  const namesByLotNumber = groupItems(imageNames.toSorted(compareFilenames), name => parseLotFilename(name)?.lotNumber);
+export function planPhotos(
+  records: LotRecord[],
+  imageNames: string[],
+  target: ImportTarget,
+): PhotoPlan {
+  const namesByKey = new Map(
+    imageNames.map(name => [normalizeFilename(name), name]),
+  );
+  const namesByLotNumber = groupItems(
+    imageNames.toSorted(compareFilenames),
+    name => parseLotFilename(name)?.lotNumber,
+  );
   const photosByLotId = groupItems(target.photos, photo => photo.lotId);
   const unmatchedNames = new Set(imageNames);
-  const { photos, problems, notes }: PhotoPlan = { photos: [], problems: [], notes: [] };
+  const { photos, problems, notes }: PhotoPlan = {
+    photos: [],
+    problems: [],
+    notes: [],
+  };
   let missingFileCount = 0;
   let skippedLotCount = 0;
 
   for (const { rowNumber, lotNumber, imageReferences } of records) {
     const listedSources = imageReferences.flatMap(reference =>
-      isImageUrl(reference) ? reference : (namesByKey.get(normalizeFilename(reference)) ?? []),
+      isImageUrl(reference)
+        ? reference
+        : (namesByKey.get(normalizeFilename(reference)) ?? []),
     );
-    const sources = [...new Set(listedSources.length > 0 ? listedSources : namesByLotNumber.get(lotNumber))];
+    const sources = [
+      ...new Set(
+        listedSources.length > 0
+          ? listedSources
+          : namesByLotNumber.get(lotNumber),
+      ),
+    ];
     for (const source of sources) unmatchedNames.delete(source);
 
-    const rowPhotos = sources.slice(0, MAX_PHOTOS_PER_LOT).map(source => ({ rowNumber, lotNumber, source, fingerprint: getFingerprint(source) }));
+    const rowPhotos = sources.slice(0, MAX_PHOTOS_PER_LOT).map(source => ({
+      rowNumber,
+      lotNumber,
+      source,
+      fingerprint: getFingerprint(source),
+    }));
     const lotId = target.lotsByNumber.get(lotNumber)?.id ?? "";
-    const storedFingerprints = photosByLotId.get(lotId)?.map(photo => photo.fingerprint) ?? [];
+    const storedFingerprints =
+      photosByLotId.get(lotId)?.map(photo => photo.fingerprint) ?? [];
     // A photo from another source could be the same picture, which must not be duplicated.
-    if (storedFingerprints.some(fingerprint => !rowPhotos.some(photo => photo.fingerprint === fingerprint))) {
+    if (
+      storedFingerprints.some(
+        fingerprint =>
+          !rowPhotos.some(photo => photo.fingerprint === fingerprint),
+      )
+    ) {
       if (sources.length > 0) skippedLotCount += 1;
       continue;
     }
 
     missingFileCount += imageReferences.length - listedSources.length;
-    photos.push(...rowPhotos.filter(photo => !storedFingerprints.includes(photo.fingerprint)));
+    photos.push(
+      ...rowPhotos.filter(
+        photo => !storedFingerprints.includes(photo.fingerprint),
+      ),
+    );
     if (sources.length > MAX_PHOTOS_PER_LOT)
-      problems.push({ rowNumber, message: `Lot ${lotNumber} gets only its first ${MAX_PHOTOS_PER_LOT} photos` });
+      problems.push({
+        rowNumber,
+        message: `Lot ${lotNumber} gets only its first ${MAX_PHOTOS_PER_LOT} photos`,
+      });
   }
 
-  for (const name of unmatchedNames) problems.push({ rowNumber: null, message: `The photo ${name} matches no lot` });
-  if (missingFileCount > 0) notes.push(`The file names ${formatCount(missingFileCount, "photo")} that you did not add.`);
-  if (skippedLotCount > 0) notes.push(`No photos are added to ${formatCount(skippedLotCount, "lot that already has", "lots that already have")} others.`);
+  for (const name of unmatchedNames)
+    problems.push({
+      rowNumber: null,
+      message: `The photo ${name} matches no lot`,
+    });
+  if (missingFileCount > 0)
+    notes.push(
+      `The file names ${formatCount(missingFileCount, "photo")} that you did not add.`,
+    );
+  if (skippedLotCount > 0)
+    notes.push(
+      `No photos are added to ${formatCount(skippedLotCount, "lot that already has", "lots that already have")} others.`,
+    );
   return { photos, problems, notes };
 }

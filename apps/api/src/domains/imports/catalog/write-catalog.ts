@@ -1,6 +1,9 @@
 import { deriveAuthorshipPatch } from "@lotwright/core/authorship";
 import type { Lot } from "@lotwright/core/entities/lot";
-import { advanceNextLotNumber, getLotSortKey } from "@lotwright/core/lot-number";
+import {
+  advanceNextLotNumber,
+  getLotSortKey,
+} from "@lotwright/core/lot-number";
 import type { CompanyWriter, NewRow, RowUpdate } from "@/api/db/company-writer";
 import type { StoredRow } from "@/api/db/entity-tables";
 
@@ -16,7 +19,10 @@ export type LotWrite = {
   consigner?: LotRecord["consigner"];
 };
 
-export function listNewConsigners(writes: LotWrite[], target: ImportTarget): NonNullable<LotWrite["consigner"]>[] {
+export function listNewConsigners(
+  writes: LotWrite[],
+  target: ImportTarget,
+): NonNullable<LotWrite["consigner"]>[] {
   const knownCodes = new Set(target.consigners.map(({ code }) => code));
   const newConsigners = [];
   for (const { consigner } of writes) {
@@ -27,24 +33,45 @@ export function listNewConsigners(writes: LotWrite[], target: ImportTarget): Non
   return newConsigners;
 }
 
-export async function writeCatalog(writer: CompanyWriter, auction: StoredRow<"auction">, writes: LotWrite[], target: ImportTarget): Promise<void> {
+export async function writeCatalog(
+  writer: CompanyWriter,
+  auction: StoredRow<"auction">,
+  writes: LotWrite[],
+  target: ImportTarget,
+): Promise<void> {
   const auctionId = auction.id;
   const newConsigners = await writer.insertRows(
     "consigner",
-    listNewConsigners(writes, target).map(consigner => ({ ...consigner, auctionId })),
+    listNewConsigners(writes, target).map(consigner => ({
+      ...consigner,
+      auctionId,
+    })),
   );
-  const consignerIds = new Map([...target.consigners, ...newConsigners].map(({ code, id }) => [code, id]));
+  const consignerIds = new Map(
+    [...target.consigners, ...newConsigners].map(({ code, id }) => [code, id]),
+  );
 
   const newLots: NewRow<"lot">[] = [];
   const updates: RowUpdate<"lot">[] = [];
   let { nextLotNumber } = auction;
   for (const { record, existingLot, patch, consigner } of writes) {
     const { lotNumber } = record;
-    const values = { ...patch, consignerId: consigner && consignerIds.get(consigner.code) };
+    const values = {
+      ...patch,
+      consignerId: consigner && consignerIds.get(consigner.code),
+    };
     if (existingLot) {
-      updates.push({ row: existingLot, patch: { ...values, ...deriveAuthorshipPatch(existingLot, patch) } });
+      updates.push({
+        row: existingLot,
+        patch: { ...values, ...deriveAuthorshipPatch(existingLot, patch) },
+      });
     } else {
-      newLots.push({ ...values, auctionId, lotNumber, sortKey: getLotSortKey(lotNumber) });
+      newLots.push({
+        ...values,
+        auctionId,
+        lotNumber,
+        sortKey: getLotSortKey(lotNumber),
+      });
       nextLotNumber = advanceNextLotNumber(nextLotNumber, lotNumber);
     }
   }

@@ -15,18 +15,36 @@ function describeRecord(record: SaleRecord, currency: Currency): string {
     record.quantity > 1 && `Quantity ${record.quantity}`,
     record.bidderNumber && `Bidder ${record.bidderNumber}`,
     record.bidderName,
-  ].filter(Boolean).join(" · ");
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }
 
-function listResultNotes(records: SaleRecord[], target: ImportTarget): string[] {
+function listResultNotes(
+  records: SaleRecord[],
+  target: ImportTarget,
+): string[] {
   const notes: string[] = [];
-  const perItemCount = records.filter(record => record.hammerPrice && record.lot?.isPricedPerItem).length;
+  const perItemCount = records.filter(
+    record => record.hammerPrice && record.lot?.isPricedPerItem,
+  ).length;
   if (perItemCount > 0)
-    notes.push(`${formatCount(perItemCount, "lot is", "lots are")} priced per item, so the file’s price is multiplied by the quantity sold.`);
-  const changedCount = records.filter(({ lot, saleResult }) => lot?.saleResult && lot.saleResult !== saleResult).length;
-  if (changedCount > 0) notes.push(`This changes the earlier result of ${formatCount(changedCount, "lot")}.`);
-  const absentCount = target.lotsByNumber.size - new Set(records.map(record => record.lot)).size;
-  if (absentCount > 0) notes.push(`${formatCount(absentCount, "lot has", "lots have")} no result in this file and will not change.`);
+    notes.push(
+      `${formatCount(perItemCount, "lot is", "lots are")} priced per item, so the file’s price is multiplied by the quantity sold.`,
+    );
+  const changedCount = records.filter(
+    ({ lot, saleResult }) => lot?.saleResult && lot.saleResult !== saleResult,
+  ).length;
+  if (changedCount > 0)
+    notes.push(
+      `This changes the earlier result of ${formatCount(changedCount, "lot")}.`,
+    );
+  const absentCount =
+    target.lotsByNumber.size - new Set(records.map(record => record.lot)).size;
+  if (absentCount > 0)
+    notes.push(
+      `${formatCount(absentCount, "lot has", "lots have")} no result in this file and will not change.`,
+    );
   return notes;
 }
 
@@ -39,7 +57,11 @@ export function planSale(input: ImportInput, target: ImportTarget): ImportPlan {
     records.filter(record => record.saleResult === saleResult).length;
 
   for (const { lot, lotNumber, rowNumber } of pickRecords)
-    if (!lot) problems.push({ rowNumber, message: `There is no lot ${lotNumber}. The pick sheet shows only its number.` });
+    if (!lot)
+      problems.push({
+        rowNumber,
+        message: `There is no lot ${lotNumber}. The pick sheet shows only its number.`,
+      });
 
   return {
     statistics: [

@@ -6,14 +6,21 @@ import type { StoredRow } from "@/api/db/entity-tables";
 
 import type { SaleRecord } from "./sale-records";
 
-export function writeResults(writer: CompanyWriter, records: SaleRecord[]): Promise<void> {
+export function writeResults(
+  writer: CompanyWriter,
+  records: SaleRecord[],
+): Promise<void> {
   const updates: RowUpdate<"lot">[] = [];
   for (const [lot, lotRecords] of groupItems(records, record => record.lot)) {
     if (!lot) continue;
     const { saleResult } = getFirstItem(lotRecords);
     const prices = lotRecords.flatMap(record => record.hammerPrice ?? []);
-    const total = prices.length > 0 ? prices.reduce(addAmounts) : lot.hammerPrice;
-    updates.push({ row: lot, patch: { saleResult, hammerPrice: saleResult === "sold" ? total : null } });
+    const total =
+      prices.length > 0 ? prices.reduce(addAmounts) : lot.hammerPrice;
+    updates.push({
+      row: lot,
+      patch: { saleResult, hammerPrice: saleResult === "sold" ? total : null },
+    });
   }
   return writer.updateRows("lot", updates);
 }
@@ -23,8 +30,15 @@ function getItemKey(item: { lotNumber: string; bidderNumber: string }): string {
 }
 
 /** Upserts an item per lot and bidder, keeping `picked`, and deletes the items that the file supersedes. */
-export async function writePickList(writer: CompanyWriter, auctionId: string, records: SaleRecord[], existingItems: StoredRow<"pickListItem">[]): Promise<void> {
-  const unmatchedItems = new Map(existingItems.map(item => [getItemKey(item), item]));
+export async function writePickList(
+  writer: CompanyWriter,
+  auctionId: string,
+  records: SaleRecord[],
+  existingItems: StoredRow<"pickListItem">[],
+): Promise<void> {
+  const unmatchedItems = new Map(
+    existingItems.map(item => [getItemKey(item), item]),
+  );
   const newItems: NewRow<"pickListItem">[] = [];
   const updates: RowUpdate<"pickListItem">[] = [];
 
@@ -33,15 +47,30 @@ export async function writePickList(writer: CompanyWriter, auctionId: string, re
     const lotId = lot?.id ?? null;
     const row = unmatchedItems.get(getItemKey(record));
     unmatchedItems.delete(getItemKey(record));
-    if (row) updates.push({ row, patch: { lotId, quantity, bidderName: bidderName || row.bidderName } });
-    else newItems.push({ auctionId, lotId, lotNumber, bidderNumber, bidderName, quantity });
+    if (row)
+      updates.push({
+        row,
+        patch: { lotId, quantity, bidderName: bidderName || row.bidderName },
+      });
+    else
+      newItems.push({
+        auctionId,
+        lotId,
+        lotNumber,
+        bidderNumber,
+        bidderName,
+        quantity,
+      });
   }
 
   const settledLotNumbers = new Set(
-    records.filter(record => record.bidderNumber || record.saleResult === "unsold").map(record => record.lotNumber),
+    records
+      .filter(record => record.bidderNumber || record.saleResult === "unsold")
+      .map(record => record.lotNumber),
   );
   for (const row of unmatchedItems.values())
-    if (settledLotNumbers.has(row.lotNumber)) updates.push({ row, patch: { deletedAt: writer.timestamp } });
+    if (settledLotNumbers.has(row.lotNumber))
+      updates.push({ row, patch: { deletedAt: writer.timestamp } });
 
   await writer.insertRows("pickListItem", newItems);
   await writer.updateRows("pickListItem", updates);

@@ -1,7 +1,11 @@
 import Papa from "papaparse";
 
 import { createApiError } from "@lotwright/core/errors";
-import { ENCODING_LABELS, type Encoding, MAX_IMPORT_ROWS } from "@lotwright/core/imports/fields";
+import {
+  ENCODING_LABELS,
+  type Encoding,
+  MAX_IMPORT_ROWS,
+} from "@lotwright/core/imports/fields";
 import { createThreadTask } from "@/api/threads/thread-task";
 
 import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from "./headers";
@@ -13,7 +17,10 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const ZIP_SIGNATURE = "504b0304";
 const LEGACY_EXCEL_SIGNATURE = "d0cf11e0";
 
-const readWorkbook = createThreadTask<Uint8Array, string[][]>(new URL("./xlsx-thread.ts", import.meta.url), 1);
+const readWorkbook = createThreadTask<Uint8Array, string[][]>(
+  new URL("./xlsx-thread.ts", import.meta.url),
+  1,
+);
 
 function hasContent({ cells }: TableRow): boolean {
   return cells.some(cell => cell.trim() !== "");
@@ -26,7 +33,9 @@ function decodeText(bytes: Buffer, encoding: Encoding): string {
   );
   let text: string;
   try {
-    text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    // Without `stream`, Node 20 decodes windows-1252 as Latin-1, which loses € and curly quotes.
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    text = decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
     throw decodingError;
   }
@@ -35,11 +44,22 @@ function decodeText(bytes: Buffer, encoding: Encoding): string {
 }
 
 /** Prefers the delimiter that yields known headers, since title rows mislead Papa's detection. */
-function detectDialect(text: string): { delimiter: string; newline: "\r" | "\n" } {
+function detectDialect(text: string): {
+  delimiter: string;
+  newline: "\r" | "\n";
+} {
   const options = { preview: HEADER_SEARCH_ROW_COUNT, skipEmptyLines: true };
-  const { meta } = Papa.parse(text, { ...options, delimitersToGuess: DELIMITERS });
+  const { meta } = Papa.parse(text, {
+    ...options,
+    delimitersToGuess: DELIMITERS,
+  });
   const scores = DELIMITERS.map(delimiter =>
-    Math.max(0, ...Papa.parse<string[]>(text, { ...options, delimiter }).data.map(countKnownHeaders)),
+    Math.max(
+      0,
+      ...Papa.parse<string[]>(text, { ...options, delimiter }).data.map(
+        countKnownHeaders,
+      ),
+    ),
   );
   const bestIndex = scores.indexOf(Math.max(2, ...scores));
   return {
@@ -57,23 +77,38 @@ function parseDelimitedText(text: string): TableRow[] {
     step({ data, errors }, parser) {
       rowNumber += 1;
       if (errors.length > 0)
-        throw createApiError("BAD_REQUEST", `Row ${rowNumber} has a quotation mark that is not closed or not doubled`);
-      const cells = data.map((cell, index) => (index === data.length - 1 ? cell.replace(/\r+$/, "") : cell));
+        throw createApiError(
+          "BAD_REQUEST",
+          `Row ${rowNumber} has a quotation mark that is not closed or not doubled`,
+        );
+      const cells = data.map((cell, index) =>
+        index === data.length - 1 ? cell.replace(/\r+$/, "") : cell,
+      );
       const row = { rowNumber, cells };
       if (hasContent(row)) rows.push(row);
-      if (rows.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT) parser.abort();
+      if (rows.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT)
+        parser.abort();
     },
   });
   return rows;
 }
 
 /** Reads the non-empty rows of an XLSX or delimited file. Text parsing stops past the row limit. */
-export async function readRows(bytes: Buffer, encoding: Encoding = "utf-8"): Promise<TableRow[]> {
+export async function readRows(
+  bytes: Buffer,
+  encoding: Encoding = "utf-8",
+): Promise<TableRow[]> {
   const signature = bytes.toString("hex", 0, 4);
-  if (signature !== ZIP_SIGNATURE && signature !== LEGACY_EXCEL_SIGNATURE) return parseDelimitedText(decodeText(bytes, encoding));
+  if (signature !== ZIP_SIGNATURE && signature !== LEGACY_EXCEL_SIGNATURE)
+    return parseDelimitedText(decodeText(bytes, encoding));
 
   const sheetRows = await readWorkbook(bytes).catch(() => {
-    throw createApiError("BAD_REQUEST", "This workbook cannot be read. Save it as XLSX or CSV, without a password.");
+    throw createApiError(
+      "BAD_REQUEST",
+      "This workbook cannot be read. Save it as XLSX or CSV, without a password.",
+    );
   });
-  return sheetRows.map((cells, index) => ({ rowNumber: index + 1, cells })).filter(hasContent);
+  return sheetRows
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .filter(hasContent);
 }

@@ -1,10 +1,17 @@
 import type { ImportRequest } from "@lotwright/core/contract/imports";
 import { createApiError } from "@lotwright/core/errors";
-import { type ColumnMapping, MAX_IMPORT_ROWS } from "@lotwright/core/imports/fields";
+import {
+  type ColumnMapping,
+  MAX_IMPORT_ROWS,
+} from "@lotwright/core/imports/fields";
 import { CATALOG_FORMATS, type FormatName } from "@lotwright/core/platforms";
 import { formatCount } from "@lotwright/core/text";
 
-import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT, matchHeaders } from "./headers";
+import {
+  countKnownHeaders,
+  HEADER_SEARCH_ROW_COUNT,
+  matchHeaders,
+} from "./headers";
 import { readRows, type TableRow } from "./read-rows";
 
 const MAX_COLUMN_COUNT = 300;
@@ -22,23 +29,35 @@ function findHeaderIndex(rows: TableRow[]): number {
   const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => {
     const knownCount = countKnownHeaders(cells);
     // A data row such as "1,SOLD" can contain one header word.
-    return knownCount === 1 && cells.some(cell => /^\s*\d/.test(cell)) ? 0 : knownCount;
+    return knownCount === 1 && cells.some(cell => /^\s*\d/.test(cell))
+      ? 0
+      : knownCount;
   });
   return scores.indexOf(Math.max(1, ...scores));
 }
 
 function assertWithinLimit(count: number, limit: number, noun: string): void {
-  if (count > limit) throw createApiError("PAYLOAD_TOO_LARGE", `This file is over the limit of ${formatCount(limit, noun)}`);
+  if (count > limit)
+    throw createApiError(
+      "PAYLOAD_TOO_LARGE",
+      `This file is over the limit of ${formatCount(limit, noun)}`,
+    );
 }
 
 export async function readTable(
   bytes: Buffer,
-  { platform, type, encoding, columns }: Pick<ImportRequest, "platform" | "type" | "encoding" | "columns">,
+  {
+    platform,
+    type,
+    encoding,
+    columns,
+  }: Pick<ImportRequest, "platform" | "type" | "encoding" | "columns">,
 ): Promise<ImportTable> {
   const allRows = await readRows(bytes, encoding);
   const headerIndex = findHeaderIndex(allRows);
   const rows = allRows.slice(headerIndex + 1);
-  if (rows.length === 0) throw createApiError("BAD_REQUEST", "This file has no rows to import");
+  if (rows.length === 0)
+    throw createApiError("BAD_REQUEST", "This file has no rows to import");
   assertWithinLimit(rows.length, MAX_IMPORT_ROWS, "row");
 
   const headers =
@@ -47,11 +66,15 @@ export async function readTable(
   assertWithinLimit(headers.length, MAX_COLUMN_COUNT, "column");
 
   // A Standard CSV must not be read with a platform's pricing or HTML rules.
-  const isStandard = Object.values(CATALOG_FORMATS.standard.lotColumns).every(header => headers.includes(header));
+  const isStandard = Object.values(CATALOG_FORMATS.standard.lotColumns).every(
+    header => headers.includes(header),
+  );
   return {
     formatName: isStandard ? "standard" : platform,
     headers,
-    mapping: columns ? headers.map((_header, index) => columns[index] ?? null) : matchHeaders(headers, type),
+    mapping: columns
+      ? headers.map((_header, index) => columns[index] ?? null)
+      : matchHeaders(headers, type),
     rows,
   };
 }
