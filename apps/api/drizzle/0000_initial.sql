@@ -66,6 +66,7 @@ CREATE TABLE "auctions" (
 	"description" text NOT NULL,
 	"sale_date" date,
 	"status" text NOT NULL,
+	"platform" text,
 	"ai_instructions" text NOT NULL,
 	"is_auto_describe_enabled" boolean NOT NULL,
 	"ai_batch" jsonb,
@@ -107,6 +108,45 @@ CREATE TABLE "description_requests" (
 	"is_batch" boolean NOT NULL,
 	"slot_index" integer,
 	CONSTRAINT "description_requests_lot_unique" UNIQUE("lot_id")
+);
+--> statement-breakpoint
+CREATE TABLE "import_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"auction_id" uuid,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"platform" text NOT NULL,
+	"status" text NOT NULL,
+	"counts" jsonb NOT NULL,
+	"total_photo_count" integer NOT NULL,
+	"error" text
+);
+--> statement-breakpoint
+CREATE TABLE "import_reports" (
+	"import_job_id" uuid PRIMARY KEY NOT NULL,
+	"problems" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pick_list_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"company_id" uuid NOT NULL,
+	"auction_id" uuid NOT NULL,
+	"lot_id" uuid,
+	"lot_number" text NOT NULL,
+	"bidder_number" text NOT NULL,
+	"bidder_name" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"picked" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "folders" (
@@ -272,6 +312,12 @@ ALTER TABLE "consigners" ADD CONSTRAINT "consigners_company_id_companies_id_fk" 
 ALTER TABLE "consigners" ADD CONSTRAINT "consigners_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "description_requests" ADD CONSTRAINT "description_requests_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "description_requests" ADD CONSTRAINT "description_requests_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_reports" ADD CONSTRAINT "import_reports_import_job_id_import_jobs_id_fk" FOREIGN KEY ("import_job_id") REFERENCES "public"."import_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_list_items" ADD CONSTRAINT "pick_list_items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_list_items" ADD CONSTRAINT "pick_list_items_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_list_items" ADD CONSTRAINT "pick_list_items_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_lots" ADD CONSTRAINT "saved_lots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -295,6 +341,9 @@ CREATE INDEX "auctions_pull_index" ON "auctions" USING btree ("company_id","vers
 CREATE INDEX "consigners_pull_index" ON "consigners" USING btree ("auction_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "consigners_code_unique" ON "consigners" USING btree ("auction_id","code") WHERE "consigners"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "description_requests_order_index" ON "description_requests" USING btree ("auction_id","is_batch","queued_version");--> statement-breakpoint
+CREATE INDEX "import_jobs_pull_index" ON "import_jobs" USING btree ("company_id","version");--> statement-breakpoint
+CREATE INDEX "pick_list_items_pull_index" ON "pick_list_items" USING btree ("auction_id","version");--> statement-breakpoint
+CREATE INDEX "pick_list_items_lot_index" ON "pick_list_items" USING btree ("lot_id");--> statement-breakpoint
 CREATE INDEX "folders_pull_index" ON "folders" USING btree ("company_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "folders_name_unique" ON "folders" USING btree (coalesce("parent_id", "company_id"),lower("name")) WHERE "folders"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "saved_lots_pull_index" ON "saved_lots" USING btree ("company_id","version");--> statement-breakpoint
