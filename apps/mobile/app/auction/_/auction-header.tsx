@@ -83,7 +83,7 @@ export function AuctionHeader({ auction }: { auction: Auction }): ReactNode {
             }
           />
         )}
-        {canExport && (
+        {canExport && auction.status !== "merged" && (
           <Button
             icon="share"
             label="Export"

@@ -11,7 +11,7 @@ import { Menu } from "@/components/ui/menu";
 import { shareNumberChanges } from "@/lib/catalog/merged-auctions";
 import { usePermission, useWritePermission } from "@/lib/session/hooks";
 import { getEngine } from "@/lib/session/workspace";
-import { useRows } from "@/lib/sync/hooks";
+import { useRows, useSyncState } from "@/lib/sync/hooks";
 import { showUndoToast } from "@/lib/toast";
 
 import { AuctionTextDialog } from "./auction-text-dialog";
@@ -24,6 +24,7 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
   const canEditLots = useWritePermission("lot.edit", auction.id);
   const canEditConsigners = useWritePermission("consigner.edit", auction.id);
   const mergeSources = useRows("auction", "mergedIntoId", auction.id);
+  const hasMorePages = useSyncState(state => state.hasMoreByScope[auction.id]);
   const canManage = usePermission("auction.manage");
   const [openDialog, setOpenDialog] = useState<
     "details" | "team" | "ai" | "text"
@@ -100,6 +101,7 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
             auction.status !== "merged" && {
               icon: "download",
               label: "Old and new numbers",
+              disabled: hasMorePages,
               onPress: () => shareNumberChanges(auction, mergeSources),
             },
           canEditLots && {

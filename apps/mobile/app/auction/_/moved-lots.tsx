@@ -17,7 +17,12 @@ import {
   listMovedLots,
   shareNumberChanges,
 } from "@/lib/catalog/merged-auctions";
-import { useAuctionScopeStatus, useReplica, useRows } from "@/lib/sync/hooks";
+import {
+  useAuctionScopeStatus,
+  useReplica,
+  useRows,
+  useSyncState,
+} from "@/lib/sync/hooks";
 
 function MovedLotList({
   source,
@@ -29,6 +34,7 @@ function MovedLotList({
   const navigation = useNavigation();
   const openLot = useOpenLot(target.id);
   const status = useAuctionScopeStatus(target.id);
+  const hasMorePages = useSyncState(state => state.hasMoreByScope[target.id]);
   const targetLots = useRows("lot", "auctionId", target.id);
 
   return (
@@ -55,7 +61,7 @@ function MovedLotList({
             <Button
               icon="download"
               label="Old and new numbers"
-              disabled={status !== "ready"}
+              disabled={status !== "ready" || hasMorePages}
               onPress={() => shareNumberChanges(target, [source])}
             />
           </View>

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import type { TextInput } from "react-native";
 
 import type { ConsignerResolution } from "@lotwright/core/contract/auctions";
 import {
@@ -36,6 +37,7 @@ type MergeFormProps = {
 export function MergeForm({ sources, onReorder }: MergeFormProps): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const titleInputRef = useRef<TextInput>(null);
   const [title, setTitle] = useState("");
   const [titleError, setTitleError] = useState<string>();
   const [resolutions, setResolutions] = useState(
@@ -76,7 +78,7 @@ export function MergeForm({ sources, onReorder }: MergeFormProps): ReactNode {
   async function confirmMerge(): Promise<void> {
     const { error } = auctionFieldsSchema.shape.title.safeParse(title);
     setTitleError(error?.issues[0]?.message);
-    if (error) return;
+    if (error) return titleInputRef.current?.focus();
     const isConfirmed = await requestConfirmation({
       title: `Merge into ${title}?`,
       message: `${lotCountLabel} will get new numbers, and the ${sources.length} auctions become read-only. This cannot be undone.`,
@@ -94,6 +96,7 @@ export function MergeForm({ sources, onReorder }: MergeFormProps): ReactNode {
       <ScreenHeader title="Merge auctions" />
       <ScreenScrollView className="w-full max-w-3xl self-center pb-6">
         <TextField
+          ref={titleInputRef}
           label="Title"
           placeholder="Name the new auction"
           autoCapitalize="words"
