@@ -75,7 +75,7 @@ function SplitForm({ auctionId, lotId }: SplitParams): ReactNode {
           <View className="flex-1">
             <Text variant="strong">Number of parts</Text>
             <Text variant="caption" numberOfLines={2}>
-              {lot.title || "Untitled"}
+              {lot.title || "Untitled lot"}
             </Text>
           </View>
           <IconButton

@@ -35,7 +35,7 @@ export function LotSummaryRow({
           numberOfLines={1}
           className={lot.title ? "" : "text-muted"}
         >
-          {lot.title || "Untitled"}
+          {lot.title || "Untitled lot"}
         </Text>
         <View className="flex-row flex-wrap items-center gap-1.5">
           <LotTag lotNumber={lot.lotNumber} />
