@@ -22,6 +22,7 @@ const PURGED_ENTITIES: EntityName[] = [
   "lot",
   "photo",
   "consigner",
+  "pickListItem",
   "savedLot",
   "savedPhoto",
   "folder",

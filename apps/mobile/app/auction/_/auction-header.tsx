@@ -83,7 +83,7 @@ export function AuctionHeader({ auction }: { auction: Auction }): ReactNode {
             }
           />
         )}
-        {canExport && auction.status !== "merged" && (
+        {canExport && (
           <Button
             icon="share"
             label="Export"
