@@ -30,7 +30,7 @@ export function ResultFields({ lot }: { lot: Lot }): ReactNode {
       <LotInput
         lot={lot}
         name="hammerPrice"
-        label={lot.isPricedPerItem ? "Hammer price, each" : "Hammer price"}
+        label={lot.isPricedPerItem ? "Hammer price, total" : "Hammer price"}
         className="flex-1"
       />
     </View>

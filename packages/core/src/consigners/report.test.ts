@@ -34,8 +34,8 @@ test("only sold lots count toward the total", () => {
   });
 });
 
-test("a per-item hammer price is multiplied by the quantity", () => {
-  const lot = buildSoldLot("12.50", { isPricedPerItem: true, quantity: 6 });
+test("a per-item lot's hammer price is already its total", () => {
+  const lot = buildSoldLot("75.00", { isPricedPerItem: true, quantity: 6 });
   expect(buildConsignerReport([lot], null).hammerTotal).toBe("75.00");
 });
 

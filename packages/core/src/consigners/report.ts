@@ -1,3 +1,4 @@
+import { formatCents, parseHundredths } from "../amount-arithmetic";
 import type { Lot } from "../entities/lot";
 
 /** Amounts are decimal strings. */
@@ -9,22 +10,9 @@ export type ConsignerReport = {
   netDue: string;
 };
 
-/** Parses a decimal of up to two places: "12.5" is 1250. */
-function parseHundredths(decimal: string): bigint {
-  const [integerPart, fractionPart = ""] = decimal.split(".");
-  return BigInt(`${integerPart}${fractionPart.padEnd(2, "0")}`);
-}
-
-function formatCents(cents: bigint): string {
-  const digits = String(cents).padStart(3, "0");
-  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
-}
-
 /** Returns what a sold lot brought, for all of its items; null if unsold or unpriced. */
 export function getHammerAmount(lot: Lot): string | null {
-  if (lot.saleResult !== "sold" || lot.hammerPrice === null) return null;
-  const multiplier = BigInt(lot.isPricedPerItem ? lot.quantity : 1);
-  return formatCents(parseHundredths(lot.hammerPrice) * multiplier);
+  return lot.saleResult === "sold" ? lot.hammerPrice : null;
 }
 
 /** The commission is computed once on the total, and rounded half up. */
