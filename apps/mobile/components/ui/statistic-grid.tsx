@@ -22,10 +22,10 @@ export function StatisticGrid({
               : "grow basis-20 px-4 py-3"
           }
         >
+          <Text variant="caption">{label}</Text>
           <Text variant="title" className="tabular-nums">
             {count.toLocaleString("en-US")}
           </Text>
-          <Text variant="caption">{label}</Text>
         </Card>
       ))}
     </View>

@@ -79,22 +79,31 @@ export async function previewImport(
       : input,
   );
 
+  const columns = table.headers.map((header, index) => ({
+    header: header || `Column ${index + 1}`,
+    example:
+      table.rows
+        .find(({ cells }) => cells[index])
+        ?.cells[index]?.slice(0, MAX_EXAMPLE_LENGTH)
+        .replace(/\s+/g, " ") ?? "",
+    field: table.mapping[index] ?? null,
+  }));
+  const skippedHeaders = columns
+    .filter(column => column.example && !column.field)
+    .map(column => column.header);
+  const columnNotes =
+    skippedHeaders.length > 0
+      ? [`Skipped columns: ${skippedHeaders.join(", ")}.`]
+      : [];
+
   return {
-    columns: table.headers.map((header, index) => ({
-      header: header || `Column ${index + 1}`,
-      example:
-        table.rows
-          .find(({ cells }) => cells[index])
-          ?.cells[index]?.slice(0, MAX_EXAMPLE_LENGTH)
-          .replace(/\s+/g, " ") ?? "",
-      field: table.mapping[index] ?? null,
-    })),
+    columns,
     mappingError,
     lotCount: plan.acceptedRows.length,
     problemCount: plan.problems.length,
     replacementCount: plan.replacements.length,
     statistics: plan.statistics,
-    notes: plan.notes,
+    notes: [...plan.notes, ...columnNotes],
     sampleRows: plan.acceptedRows.slice(0, SAMPLE_ROW_COUNT),
     problems: plan.problems.slice(0, MAX_LISTED_COUNT),
     replacements: plan.replacements.slice(0, MAX_LISTED_COUNT),

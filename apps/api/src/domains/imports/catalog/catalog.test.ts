@@ -68,6 +68,17 @@ test("valid rows are imported and the others are listed by row", async () => {
   ]);
 });
 
+test("a total row is not imported as a lot", async () => {
+  expect(await importLots("Lot,LowEst\n1,50\nTotal,50")).toHaveLength(1);
+});
+
+test("the preview names the columns that it skips", async () => {
+  const { notes } = await api.importJob.preview(
+    buildImportInput("Lot,Maker\n1,Stickley"),
+  );
+  expect(notes).toEqual(["Skipped columns: Maker."]);
+});
+
 test("a file without a valid row fails and creates no auction", async () => {
   expect(await runTestImport(admin, "Lot,LowEst\n1,ask")).toMatchObject({
     status: "failed",

@@ -21,6 +21,7 @@ const MONEY_FIELDS: (ImportField | null | undefined)[] = [
   ...AMOUNT_FIELDS,
   "hammerPrice",
 ];
+const SUMMARY_LABEL = /^(sum|(sub|grand )?totals?):?$/i;
 const LINE_BREAK_TAG = /<br\s*\/?>|<\/(?:p|div|li)>/gi;
 const FORMATTING_TAG =
   /<\/?(?:p|div|span|b|i|u|em|strong|ul|ol|li|a|font)(?:\s[^<>]*)?>/gi;
@@ -84,6 +85,8 @@ export class RowReader {
   readLotNumber(): string {
     const value = this.readValue("lotNumber");
     if (!value) throw new RowError("There is no lot number");
+    if (SUMMARY_LABEL.test(value))
+      throw new RowError("This row is a total, not a lot");
     const { data } = lotNumberSchema.safeParse(value);
     if (!data)
       throw this.createError(

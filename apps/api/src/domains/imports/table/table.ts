@@ -67,7 +67,7 @@ export async function readTable(
 
   // A Standard CSV must not be read with a platform's pricing or HTML rules.
   const isStandard = Object.values(CATALOG_FORMATS.standard.lotColumns).every(
-    header => headers.includes(header),
+    header => headers.some(cell => cell.toLowerCase() === header.toLowerCase()),
   );
   return {
     formatName: isStandard ? "standard" : platform,
