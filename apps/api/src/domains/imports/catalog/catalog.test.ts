@@ -46,6 +46,13 @@ test("consigner codes match case-insensitively", async () => {
   expect(second.consignerId).toBe(first.consignerId);
 });
 
+test("long consigner names with the same initials stay distinct", async () => {
+  const lots = await importLots(
+    "Lot,Consignor\n1,Estate of Margaret Whitfield\n2,Estate of Margaret Wood",
+  );
+  expect(new Set(lots.map(lot => lot.consignerId)).size).toBe(2);
+});
+
 test("a long title is cut at a word and kept in the description", async () => {
   const title = "Walnut ".repeat(15).trim();
   expect(await importLots(`Lot,Title\n1,${title}`)).toMatchObject([

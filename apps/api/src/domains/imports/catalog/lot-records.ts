@@ -1,6 +1,11 @@
+import { hash } from "node:crypto";
+
 import type { z } from "zod";
 
-import { consignerFieldsSchema } from "@lotwright/core/entities/consigner";
+import {
+  consignerFieldsSchema,
+  MAX_CONSIGNER_CODE_LENGTH,
+} from "@lotwright/core/entities/consigner";
 import {
   lotFieldsSchema,
   MAX_TITLE_LENGTH,
@@ -45,6 +50,27 @@ export type LotRecord = {
 const IMAGE_SEPARATOR =
   /[;|\n]|[,\s](?=https?:\/\/)|(?<=\.(?:jpe?g|png|webp|heic)),/i;
 
+/** A cell too long for a code is a name; a hash suffix keeps its code stable and distinct. */
+function readConsigner(row: RowReader): LotRecord["consigner"] {
+  const name = row.readValue("consignerName");
+  const label = row.readValue("consigner") ?? name;
+  if (!label) return undefined;
+
+  const key = label.toUpperCase();
+  if (key.length <= MAX_CONSIGNER_CODE_LENGTH)
+    return validateValue(consignerValuesSchema, {
+      code: key,
+      name: name ?? key,
+    });
+  const initials =
+    key
+      .match(/\b[A-Z]/g)
+      ?.slice(0, 4)
+      .join("") ?? "C";
+  const code = `${initials}-${hash("sha256", key).slice(0, 6)}`;
+  return validateValue(consignerValuesSchema, { code, name: name ?? label });
+}
+
 export function readLotRecord(row: RowReader): LotRecord {
   const lotNumber = row.readLotNumber();
   let title = row.readText("title");
@@ -57,8 +83,6 @@ export function readLotRecord(row: RowReader): LotRecord {
     title = shortenTitle(title, MAX_TITLE_LENGTH);
   }
 
-  const name = row.readValue("consignerName");
-  const code = row.readValue("consigner") ?? name;
   return {
     rowNumber: row.rowNumber,
     lotNumber,
@@ -75,12 +99,7 @@ export function readLotRecord(row: RowReader): LotRecord {
       dimensions: row.readText("dimensions"),
       location: row.readText("location"),
     }),
-    consigner: code
-      ? validateValue(consignerValuesSchema, {
-          code,
-          name: name ?? code.toUpperCase(),
-        })
-      : undefined,
+    consigner: readConsigner(row),
     imageReferences: row
       .listCells("images")
       .flatMap(cell => cell.split(IMAGE_SEPARATOR))
