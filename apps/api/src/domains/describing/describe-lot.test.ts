@@ -143,3 +143,12 @@ test("auction text is generated from the first 200 lot titles", async () => {
     /^Lot titles:\nItem 1\n.*Item 200$/s,
   );
 });
+
+test("the auction's platform sets the title length in the prompt", async () => {
+  const { id } = await admin.api.auction.create({
+    title: "Sale",
+    platform: "hibid",
+  });
+  await describeAndWait(await createLotWithPhoto({ auctionId: id }));
+  expect(JSON.stringify(model.requests[0])).toContain("at most 50 characters");
+});
