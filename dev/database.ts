@@ -21,14 +21,17 @@ async function runMaintenanceQuery(
   return client.query(text, values).finally(() => client.end());
 }
 
-export async function createDatabaseIfMissing(name: string): Promise<void> {
+export async function createDatabaseIfMissing(
+  name: string,
+  templateName = "template0",
+): Promise<void> {
   const { rowCount } = await runMaintenanceQuery(
     "select from pg_database where datname = $1",
     [name],
   );
   if (!rowCount)
     await runMaintenanceQuery(
-      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
     );
 }
 

@@ -7,6 +7,7 @@ import type { RunningServer } from "@/api/server";
 import { createJpeg, createTestLot } from "../testing/test-catalog";
 import { TestDevice } from "../testing/test-device";
 import { createTeam, type TestUser } from "../testing/test-users";
+import { waitUntil } from "../testing/wait-until";
 import {
   assertAppliedOrRefused,
   assertConverged,
@@ -16,20 +17,7 @@ import { DEVICE_ROLES, generatePlan, type Step } from "./plan";
 import type { Edit } from "./write-log";
 
 const STEP_INTERVAL_MS = 10;
-const POLL_INTERVAL_MS = 50;
-const SETTLE_TIMEOUT_MS = 50_000;
 const PHOTO_URI = `data:image/jpeg;base64,${(await createJpeg()).toString("base64")}`;
-
-async function waitUntil(
-  description: string,
-  isSatisfied: () => boolean,
-): Promise<void> {
-  const deadline = Date.now() + SETTLE_TIMEOUT_MS;
-  while (!isSatisfied()) {
-    assert(Date.now() < deadline, `Timed out waiting until ${description}`);
-    await sleep(POLL_INTERVAL_MS);
-  }
-}
 
 type StepContext = {
   device: TestDevice;

@@ -40,6 +40,14 @@ const RESOURCE_FACTORIES: Record<
 /** Values that a schema cannot describe, keyed by "<route> <field>" or by field. */
 const FIELD_FACTORIES: Record<string, (inputs: RouteInputs) => unknown> = {
   "POST /transcribe file": () => createWavFile(),
+  "POST /changes changes": async inputs => [
+    {
+      id: randomUUID(),
+      entity: "lot",
+      operation: "create",
+      input: { auctionId: await inputs.getResourceId("auction") },
+    },
+  ],
   email: generateEmail,
   file: async () => new File([new Uint8Array(await createJpeg())], "photo.jpg"),
   scope: inputs => inputs.getResourceId("auction"),

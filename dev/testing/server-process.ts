@@ -3,5 +3,6 @@ import { createServer } from "@/api/server";
 import { createServices } from "@/api/services";
 import { parseSettings } from "@/api/settings";
 
+process.on("disconnect", () => process.exit(1));
 const server = await createServer(createServices(parseSettings(process.env)));
 process.send?.(server.url);

@@ -9,6 +9,7 @@ import { SyncEngine } from "@/lib/sync/sync-engine";
 
 import { createMemoryRealtime, type MemoryRealtime } from "./memory-realtime";
 import { createMemoryStorage, type DeviceStorage } from "./memory-storage";
+import { waitUntil } from "./wait-until";
 
 /**
  * With "losingResponses", requests reach the server but their responses are
@@ -33,6 +34,18 @@ export class TestDevice {
     public session: Session,
   ) {
     this.engine = this.createEngine();
+  }
+
+  /** Starts the engine and resolves once the auction has been pulled. */
+  async openAuction(auctionId: string): Promise<void> {
+    await this.engine.start();
+    await this.engine.openScope(auctionId);
+    await waitUntil(
+      "the auction is pulled",
+      () =>
+        this.engine.replica.store.getState().hasMoreByScope[auctionId] ===
+        false,
+    );
   }
 
   /** Starts a new engine on the same storage, as after an app restart. */

@@ -46,17 +46,27 @@ type TestServerOptions = {
   webDirectory?: string;
 };
 
+/** `environment` starts another process on the same database and media. */
+export type TestServer = RunningServer & { environment: Environment };
+
 /** Starts the real server on a free port. Closing it drops its database and media. */
 export async function startTestServer(
   options: TestServerOptions = {},
-): Promise<RunningServer> {
-  const { environment, dispose } = await createTestEnvironment();
-  const services = createServices(
-    parseSettings({ ...environment, ...options.environment }),
-  );
+): Promise<TestServer> {
+  const { environment: baseEnvironment, dispose } =
+    await createTestEnvironment();
+  const environment = { ...baseEnvironment, ...options.environment };
+  const services = createServices(parseSettings(environment));
   const server = await createServer(
     { ...services, ...options.services },
     options.webDirectory,
   );
-  return { ...server, close: () => server.close().then(dispose) };
+  return { ...server, environment, close: () => server.close().then(dispose) };
+}
+
+/** Starts a server on an existing test environment, which closing it keeps. */
+export function startPeerServer(
+  environment: Environment,
+): Promise<RunningServer> {
+  return createServer(createServices(parseSettings(environment)));
 }

@@ -10,6 +10,7 @@ CREATE TABLE "companies" (
 	"currency" text DEFAULT 'USD' NOT NULL,
 	"ai_instructions" text DEFAULT '' NOT NULL,
 	"version_counter" bigint NOT NULL,
+	"commit_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"sync_epoch" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
@@ -272,6 +273,11 @@ CREATE TABLE "overwrites" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"member_id" uuid NOT NULL,
 	"overwrite" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "past_commits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 import { runProcess, StartupError } from "./lifecycle";
-import { createServer } from "./server";
+import { createServer, startWorker } from "./server";
 import { createServices } from "./services";
 import { parseSettings } from "./settings";
 
@@ -12,6 +12,11 @@ const WEB_DIRECTORY = fileURLToPath(
 
 await runProcess(async () => {
   const services = createServices(parseSettings(process.env));
+  if (services.settings.PROCESS_ROLE === "worker") {
+    const stopWorker = await startWorker(services);
+    services.logger.info("Lotwright is running jobs");
+    return stopWorker;
+  }
   if (!existsSync(WEB_DIRECTORY)) {
     throw new StartupError(
       `${WEB_DIRECTORY} does not exist. Run "npm run build" first.`,

@@ -4,10 +4,12 @@ import { implement, type Schema } from "@orpc/server";
 import type { ResponseHeadersPluginContext } from "@orpc/server/plugins";
 
 import { contract } from "@lotwright/core/contract";
+import type { RouteMeta } from "@lotwright/core/contract/base";
 import { createApiError, isApiError } from "@lotwright/core/errors";
 import { hasPermission, redactResponse } from "@lotwright/core/permissions";
 
 import { CompanyReader } from "./db/company-reader";
+import type { CompanyWriter } from "./db/company-writer";
 import {
   findReceipt,
   makeIdempotent,
@@ -15,10 +17,19 @@ import {
   type WriteOperation,
 } from "./db/run-write";
 import { type Actor, findActorByRequest } from "./domains/accounts/sessions";
+import type { RequestCounter } from "./http/rate-limit";
 import type { ServerContext } from "./server-context";
 
+/** The open transaction of POST /changes, which the procedures that it calls share. */
+type Push = { actor: Actor; writer: CompanyWriter };
+
 export type RequestContext = ServerContext &
-  ResponseHeadersPluginContext & { request: Request; clientAddress: string };
+  ResponseHeadersPluginContext & {
+    request: Request;
+    clientAddress: string;
+    countRequest: RequestCounter;
+    push?: Push;
+  };
 
 export type MemberContext = RequestContext & {
   actor: Actor;
@@ -56,6 +67,23 @@ function createMemberContext(
   };
 }
 
+function createPushContext(
+  context: RequestContext,
+  { actor, writer }: Push,
+): MemberContext {
+  return {
+    ...context,
+    actor,
+    reader: writer,
+    runWrite: operation => operation(writer),
+  };
+}
+
+function assertPermission({ role }: Actor, { permission }: RouteMeta): void {
+  if (permission === "public" || !hasPermission(role, permission))
+    throw createApiError("FORBIDDEN");
+}
+
 /** Returns the stored output if this request's write has already been applied. */
 async function findAppliedOutput(
   { database, request }: RequestContext,
@@ -87,17 +115,20 @@ export const publicProcedures = implement(contract).$context<RequestContext>();
  */
 export const memberProcedures = publicProcedures.use(
   async ({ context, procedure, next }) => {
+    const { meta, outputSchema } = procedure["~orpc"];
+    if (context.push) {
+      // POST /changes authenticates and redacts once for all of its changes.
+      assertPermission(context.push.actor, meta);
+      return next({ context: createPushContext(context, context.push) });
+    }
+
     const actor = await findActorByRequest(context.database, context.request);
     if (!actor) throw createApiError("UNAUTHORIZED");
+    await context.countRequest(actor.sessionId);
 
-    const { meta, outputSchema } = procedure["~orpc"];
     const memberContext = createMemberContext(context, actor);
     try {
-      if (
-        meta.permission === "public" ||
-        !hasPermission(actor.role, meta.permission)
-      )
-        throw createApiError("FORBIDDEN");
+      assertPermission(actor, meta);
       const result = await next({ context: memberContext });
       const role = await getRoleAfterRequest(context, actor);
       return { ...result, output: redactResponse(role, result.output) };

@@ -32,19 +32,36 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
   clearTimeout(timer);
 }
 
+async function openContext(services: Services): Promise<ServerContext> {
+  const { settings, logger } = services;
+  return {
+    ...services,
+    ...(await openDatabase(settings.DATABASE_URL, logger)),
+  };
+}
+
+/** Migrates the database, then runs jobs without HTTP. Resolves to a stop function. */
+export async function startWorker(
+  services: Services,
+): Promise<() => Promise<void>> {
+  const context = await openContext(services);
+  const stopJobRunner = await startJobRunner(context, JOBS);
+  return async () => {
+    await stopJobRunner();
+    await context.pool.end();
+  };
+}
+
 /**
- * Migrates the database, then starts HTTP, /ws and the job workers. The web
- * app is served from `webDirectory` if it is given.
+ * Migrates the database, then starts HTTP, /ws and, unless PROCESS_ROLE is
+ * "api", the job workers. The web app is served from `webDirectory` if it is given.
  */
 export async function createServer(
   services: Services,
   webDirectory?: string,
 ): Promise<RunningServer> {
   const { settings, logger } = services;
-  const context: ServerContext = {
-    ...services,
-    ...(await openDatabase(settings.DATABASE_URL, logger)),
-  };
+  const context = await openContext(services);
   const eventBus = await openEventBus(settings.DATABASE_URL, logger);
   const socketServer = createSocketServer();
 
@@ -59,7 +76,10 @@ export async function createServer(
       `${error.message}. Set HOST or PORT to another address.`,
     );
   });
-  const stopJobRunner = await startJobRunner(context, JOBS);
+  const stopJobRunner =
+    settings.PROCESS_ROLE === "api"
+      ? null
+      : await startJobRunner(context, JOBS);
 
   return {
     url: `http://${settings.HOST}:${(httpServer.address() as AddressInfo).port}`,
@@ -68,7 +88,7 @@ export async function createServer(
       for (const socket of socketServer.clients) socket.terminate();
       await Promise.all([
         closeHttpServer(httpServer),
-        stopJobRunner(),
+        stopJobRunner?.(),
         eventBus.close(),
       ]);
       await context.pool.end();

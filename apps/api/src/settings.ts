@@ -29,6 +29,8 @@ const settingsSchema = z
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: httpUrlSchema.optional(),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    PROCESS_ROLE: z.enum(["all", "api", "worker"]).default("all"),
+    REQUESTS_PER_MINUTE: z.coerce.number().int().min(100).default(30_000),
     LOG_LEVEL: z
       .enum(["debug", "info", "warn", "error", "silent"])
       .default("info"),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { EntityRecord } from "./entities";
 import { idSchema } from "./entities/base";
 
 /** Close code for a socket whose token is missing, invalid or revoked. */
@@ -49,12 +50,17 @@ export type Overwrite = {
   replacedValues: Record<string, unknown>;
 };
 
+export type ChangeEvent = {
+  type: "entity.changed";
+  /** The scopes to pull; null means every scope. */
+  scopes: string[] | null;
+  /** Every row of a small write within one auction, which makes the pull unnecessary. */
+  records?: EntityRecord[];
+};
+
 /** Frames that the server sends to every socket of a company. */
 export type BroadcastEvent =
-  // A hint to pull `scopes`; null means every scope.
-  | { type: "entity.changed"; scopes: string[] | null }
-  | { type: "presence.left"; connectionId: string }
-  | PresenceEvent;
+  ChangeEvent | { type: "presence.left"; connectionId: string } | PresenceEvent;
 
 /** Frames that the server sends on /ws. */
 export type ServerEvent =

@@ -41,6 +41,7 @@ export type RowUpdate<Name extends EntityName> = {
 /** A record of one written row. `fields` is null for an insert. */
 export type RowWrite = {
   entity: EntityName;
+  row: StoredRow;
   scopes: string[];
   fields: string[] | null;
 };
@@ -89,6 +90,7 @@ export class CompanyWriter extends CompanyReader {
     for (const row of insertedRows) {
       this.writes.push({
         entity,
+        row,
         scopes: [getRecordScope({ entity, row })],
         fields: null,
       });
@@ -125,7 +127,7 @@ export class CompanyWriter extends CompanyReader {
       getRecordScope({ entity, row }),
       getRecordScope({ entity, row: updatedRow }),
     ];
-    this.writes.push({ entity, scopes, fields });
+    this.writes.push({ entity, row: updatedRow, scopes, fields });
     return updatedRow;
   }
 
@@ -148,7 +150,7 @@ export class CompanyWriter extends CompanyReader {
           getRecordScope({ entity, row }),
           getRecordScope({ entity, row: updatedRow }),
         ];
-        this.writes.push({ entity, scopes, fields });
+        this.writes.push({ entity, row: updatedRow, scopes, fields });
         updatedRows.push(updatedRow);
         for (const field of fields) writtenFields.add(field);
       }

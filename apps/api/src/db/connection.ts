@@ -16,6 +16,8 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL("../../drizzle", import.meta.url),
 );
 const CONNECTION_TIMEOUT_MS = 10_000;
+const POOL_SIZE = 10;
+const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
 function formatConnectionFailure(
   databaseUrl: string,
@@ -45,6 +47,21 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   return client;
 }
 
+function createPooledDatabase(pool: pg.Pool): Database {
+  const database: Database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle never releases a pooled client whose BEGIN fails, so outages would exhaust the pool.
+  database.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      const connection: Database = drizzle(client, DRIZZLE_OPTIONS);
+      return await connection.transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
+}
+
 /** Opens the pool and applies pending migrations, one process at a time. */
 export async function openDatabase(
   databaseUrl: string,
@@ -54,13 +71,15 @@ export async function openDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    max: POOL_SIZE,
   });
   // Without these listeners, a dropped connection would crash the process.
   const logConnectionError = (error: Error): void =>
     logger.warn({ reason: error.message }, "PostgreSQL connection failed");
   pool.on("error", logConnectionError);
   pool.on("connect", client => client.on("error", logConnectionError));
-  const database = drizzle(pool, { casing: "snake_case" });
+  const database = createPooledDatabase(pool);
 
   try {
     await lockClient.query("select pg_advisory_lock(hashtext('migrations'))");

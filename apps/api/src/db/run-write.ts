@@ -1,12 +1,16 @@
+import { randomUUID } from "node:crypto";
+
 import { and, eq } from "drizzle-orm";
 
 import { createApiError } from "@lotwright/core/errors";
+import { buildChangeEvent } from "@/api/realtime/change-event";
 import { publishEvent } from "@/api/realtime/event-bus";
 
 import { refreshAuctionSummaries } from "./auction-summary";
 import { type Author, CompanyWriter } from "./company-writer";
 import type { Database } from "./connection";
 import { companies } from "./schema/accounts";
+import { pastCommits } from "./schema/past-commits";
 import { receipts } from "./schema/receipts";
 
 export type WriteOperation<Result> = (writer: CompanyWriter) => Promise<Result>;
@@ -25,7 +29,10 @@ export function runWrite<Result>(
 
   return database.transaction(async transaction => {
     const [company] = await transaction
-      .select({ versionCounter: companies.versionCounter })
+      .select({
+        versionCounter: companies.versionCounter,
+        commitId: companies.commitId,
+      })
       .from(companies)
       .where(companyFilter)
       .for("no key update");
@@ -41,21 +48,30 @@ export function runWrite<Result>(
 
     await refreshAuctionSummaries(writer);
 
+    await transaction.insert(pastCommits).values({ id: company.commitId });
     await transaction
       .update(companies)
-      .set({ versionCounter: writer.versionCounter })
+      .set({ versionCounter: writer.versionCounter, commitId: randomUUID() })
       .where(companyFilter);
-    const scopes = [...new Set(writer.writes.flatMap(write => write.scopes))];
-    await publishEvent(transaction, author.companyId, {
-      type: "entity.changed",
-      scopes: scopes.length <= MAX_NOTIFIED_SCOPES ? scopes : null,
-    });
+    await publishWrites(writer);
     return result;
   });
 }
 
-// Keeps the event under NOTIFY's payload limit of 8,000 bytes.
-const MAX_NOTIFIED_SCOPES = 100;
+async function publishWrites({
+  database,
+  companyId,
+  writes,
+}: CompanyWriter): Promise<void> {
+  // Sockets must reload a changed role before they redact the rows of a later write.
+  if (
+    writes.some(
+      ({ entity, fields }) => entity === "member" && fields?.includes("role"),
+    )
+  )
+    await publishEvent(database, companyId, { type: "roles.changed" });
+  await publishEvent(database, companyId, buildChangeEvent(writes));
+}
 
 export async function findReceipt(
   database: Database,

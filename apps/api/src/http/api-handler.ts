@@ -9,6 +9,7 @@ import { contract } from "@lotwright/core/contract";
 import { router } from "@/api/router";
 import type { ServerContext } from "@/api/server-context";
 
+import { createRequestCounter } from "./rate-limit";
 import { translateError } from "./translate-error";
 
 function generateOpenApiDocument(): Promise<object> {
@@ -49,6 +50,10 @@ export function createApiHandler(context: ServerContext): MiddlewareHandler {
         }),
     ],
   });
+  const countRequest = createRequestCounter(
+    context.pool,
+    context.settings.REQUESTS_PER_MINUTE,
+  );
   let openApiDocument: object | undefined;
 
   return async (honoContext, next) => {
@@ -62,7 +67,7 @@ export function createApiHandler(context: ServerContext): MiddlewareHandler {
       context.settings.TRUSTED_PROXY_COUNT,
     );
     const { response } = await handler.handle(request, {
-      context: { ...context, request, clientAddress },
+      context: { ...context, request, clientAddress, countRequest },
     });
     return response ? honoContext.newResponse(response.body, response) : next();
   };

@@ -1,5 +1,4 @@
 import { ValidationError } from "@orpc/server";
-import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 import type { Logger } from "pino";
 
@@ -10,6 +9,7 @@ import {
   type ErrorCode,
   isApiError,
 } from "@lotwright/core/errors";
+import { unwrapQueryError } from "@/api/db/query-error";
 
 const UNIQUE_VIOLATION = "23505";
 
@@ -27,13 +27,17 @@ const ERRORS_BY_CONSTRAINT: Record<
 
 /** SQLSTATE classes 08, 53 and 57, and errno codes, that pass without a code change. */
 const TRANSIENT_ERROR_CODE =
-  /^(08|53|57)|^E(CONN|NOSPC|PIPE|TIMEDOUT|DQUOT|IO$)/;
+  /^(08|53|57)|^E(CONN|NOSPC|PIPE|TIMEDOUT|DQUOT|ROFS|ACCES|MFILE|STALE|IO$)/;
 /** node-postgres gives its connection errors no code. */
 const CONNECTION_ERROR_MESSAGE =
   /^Connection terminated|^timeout exceeded when trying to connect|not queryable$/;
 
 function isTransientError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  if (error instanceof AggregateError)
+    return error.errors.some(isTransientError);
+  // The S3 client adds $metadata to every failure, none of which the request caused.
+  if ("$metadata" in error) return true;
   const { code = "" } = error as NodeJS.ErrnoException;
   return (
     TRANSIENT_ERROR_CODE.test(code) ||
@@ -59,8 +63,7 @@ export function translateError(thrown: unknown, logger: Logger): ApiError {
       : thrown;
   }
 
-  // Drizzle's wrapper holds the query parameters, which must not be logged.
-  const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+  const error = unwrapQueryError(thrown);
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
     return createApiError(
       ...(ERRORS_BY_CONSTRAINT[error.constraint ?? ""] ?? ["CONFLICT"]),

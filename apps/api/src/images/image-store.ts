@@ -47,19 +47,13 @@ async function renderInitialFiles(
 ): Promise<{ files: Record<string, Buffer>; size: Size }> {
   try {
     const master = await prepareMaster(upload);
-    const preview = await renderJpeg(
-      master,
-      IDENTITY_EDIT,
-      RENDITION_EDGES.preview,
-    );
     const thumbnail = await renderJpeg(
-      preview,
+      master,
       IDENTITY_EDIT,
       RENDITION_EDGES.thumbnail,
     );
     const files = {
       [MASTER_FILENAME]: master,
-      [getRenditionFilename(IDENTITY_EDIT, "preview")]: preview,
       [getRenditionFilename(IDENTITY_EDIT, "thumbnail")]: thumbnail,
     };
     return { files, size: await readUprightSize(master) };

@@ -5,6 +5,7 @@ import { type ApiError, createApiError } from "@lotwright/core/errors";
 import { MAX_PHOTO_MEGAPIXELS } from "@lotwright/core/media";
 import {
   getRenderPlan,
+  getRotatedSize,
   type PhotoEdit,
   type Size,
 } from "@lotwright/core/photo-geometry";
@@ -25,7 +26,6 @@ const decodeHeicPixels = createThreadTask<Uint8Array, RgbaImage>(
 function openImage(bytes: Buffer): Sharp {
   // Cameras often write JPEGs that decode correctly but raise warnings.
   return sharp(bytes, {
-    autoOrient: true,
     failOn: "error",
     limitInputPixels: false,
   });
@@ -91,11 +91,13 @@ export async function renderJpeg(
     maxEdge,
   );
 
-  // Resizing before extracting lets the JPEG decoder shrink on load.
+  // sharp runs this as resize, orient, rotate, extract. In any other call order,
+  // it rotates first and the JPEG decoder cannot shrink on load.
   return openImage(source)
+    .resize({ ...getRotatedSize(scaledSize, edit.rotation), fit: "fill" })
     .rotate(edit.rotation)
-    .resize({ ...scaledSize, fit: "fill" })
     .extract(region)
+    .autoOrient()
     .flatten({ background: "white" })
     .jpeg({ quality: maxEdge ? RESIZED_QUALITY : FULL_SIZE_QUALITY })
     .toBuffer();

@@ -12,6 +12,7 @@ import {
 } from "@/api/domains/purge/purge-job";
 import { pruneRecordsJob } from "@/api/domains/sync/prune-records-job";
 import { sendInviteJob } from "@/api/domains/team/send-invite-job";
+import { sweepImagesJob } from "@/api/images/sweep-images-job";
 
 import type { Job } from "./job";
 
@@ -28,4 +29,5 @@ export const JOBS: Job<never>[] = [
   purgeDeletedJob,
   sendInviteJob,
   sendResetLinkJob,
+  sweepImagesJob,
 ];

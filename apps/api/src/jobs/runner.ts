@@ -9,6 +9,7 @@ import {
 import type pg from "pg";
 
 import { openPersistentClient } from "@/api/db/persistent-client";
+import { unwrapQueryError } from "@/api/db/query-error";
 import type { ServerContext } from "@/api/server-context";
 
 import type { Job } from "./job";
@@ -69,7 +70,12 @@ export async function startJobRunner(
   const createTask =
     (job: Job<never>): Task =>
     (payload, helpers) =>
-      job.run(context, payload as never, helpers.abortSignal);
+      job
+        .run(context, payload as never, helpers.abortSignal)
+        .catch((error: unknown) => {
+          // graphile-worker logs and stores the message.
+          throw unwrapQueryError(error);
+        });
 
   const runner = await run({
     pgPool: pool,

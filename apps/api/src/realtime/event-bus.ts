@@ -13,6 +13,7 @@ const CHANNEL = "company_events";
 export type BusEvent =
   | BroadcastEvent
   | { type: "sessions.revoked" }
+  | { type: "roles.changed" }
   | { type: "presence.requested" }
   | { type: "overwrite.recorded"; memberId: string };
 

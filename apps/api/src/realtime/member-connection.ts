@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { and, eq } from "drizzle-orm";
 import type { WSContext } from "hono/ws";
 
+import { canReadEntity } from "@lotwright/core/entities";
 import { redactResponse } from "@lotwright/core/permissions";
 import {
   type ClientEvent,
@@ -64,6 +65,15 @@ export class MemberConnection {
 
   async handleBusEvent(event: BusEvent): Promise<void> {
     switch (event.type) {
+      case "entity.changed":
+        this.sendEvent({
+          ...event,
+          records: event.records?.filter(({ entity }) =>
+            canReadEntity(this.actor.role, entity),
+          ),
+        });
+        break;
+      case "roles.changed":
       case "sessions.revoked":
         await this.refreshActor();
         break;

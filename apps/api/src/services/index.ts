@@ -1,9 +1,10 @@
-import { type Logger, pino } from "pino";
+import type { Logger } from "pino";
 
 import type { Platform } from "@lotwright/core/platforms";
 import type { Settings } from "@/api/settings";
 
 import { createHttpFeed, type PlatformFeed } from "./feed/platform-feed";
+import { createLogger } from "./logger";
 import { createLookupSources, type LookupSources } from "./lookup";
 import type { MailService } from "./mail/mail-service";
 import { createSmtpMailService } from "./mail/smtp-mail-service";
@@ -29,7 +30,7 @@ export type Services = {
 
 /** Builds the real implementation of each service that `settings` names. */
 export function createServices(settings: Settings): Services {
-  const logger = pino({ level: settings.LOG_LEVEL });
+  const logger = createLogger(settings.LOG_LEVEL);
   return {
     settings,
     logger,

@@ -21,8 +21,10 @@ export function useLotStepper(lot: Lot): LotStepper {
   const { filterName, query } = useLotListState(lot.auctionId);
   const [previousLotId, nextLotId] = useReplica(
     useShallow(replica => {
-      // `lot` itself may have left the filter, so neighbors are found by order.
       const lots = filterLots(replica, lot.auctionId, filterName, query);
+      const index = lots.findIndex(other => other.id === lot.id);
+      if (index >= 0) return [lots[index - 1]?.id, lots[index + 1]?.id];
+      // `lot` has left the filter, so its neighbors are found by order.
       return [
         lots.filter(other => compareLots(other, lot) < 0).at(-1)?.id,
         lots.find(other => compareLots(other, lot) > 0)?.id,

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { getRenditionKey } from "@/lib/photos/device-renditions";
 import type { EditableImage } from "@/lib/photos/editable-image";
 import { useDeviceRendition } from "@/lib/photos/use-device-rendition";
-import { useIsOnline, useSyncState } from "@/lib/sync/hooks";
+import { useIsOnline, useReplica } from "@/lib/sync/hooks";
 
 import { type ImageDisplayProps, StoredImage } from "./stored-image";
 
@@ -28,12 +28,10 @@ export function EditedImage({
 }: EditedImageOptions & { image: EditableImage }): ReactNode {
   const { id, storageKey } = image;
   const isEdited = !areEditsEqual(image, IDENTITY_EDIT);
-  const hasUnsentEdit = useSyncState(
-    state =>
+  const hasUnsentEdit = useReplica(
+    ({ changeList }) =>
       isEdited &&
-      state.changes.some(
-        change => change.entityId === id && "rotation" in change.patch,
-      ),
+      changeList.listRowChanges(id).some(change => "rotation" in change.patch),
   );
   // A change of connectivity changes the key, which retries a failed request.
   const requestKey = [getRenditionKey(image, size), useIsOnline()].join();

@@ -6,10 +6,11 @@ import type { Replica } from "@/lib/sync/replica";
 type LotFilter = {
   label: string;
   matches: (lot: Lot, replica: Replica) => boolean;
+  dependsOnPhotos?: boolean;
 };
 
 export function hasPhotos(lot: Lot, replica: Replica): boolean {
-  return replica.listRows("photo", "lotId", lot.id).length > 0;
+  return replica.countRows("photo", "lotId", lot.id) > 0;
 }
 
 function createStatusFilter(
@@ -36,6 +37,7 @@ export const LOT_FILTERS = {
   noPhotos: {
     label: "No photos",
     matches: (lot, replica) => !hasPhotos(lot, replica),
+    dependsOnPhotos: true,
   },
   noText: {
     label: "No text",
@@ -66,19 +68,49 @@ function getSearchText(lot: Lot): string {
   return searchText;
 }
 
+type FilterResult = {
+  lots: readonly Lot[];
+  /** Identifies the inputs other than `lots`. */
+  inputKey: string;
+  /** Parallel to `lots`. */
+  matchFlags: boolean[];
+  matchingLots: readonly Lot[];
+};
+
+const resultCaches = new WeakMap<Replica, Map<string, FilterResult>>();
+
+/** Lists the matching lots in sale order. Only lots that changed since the last call are tested. */
 export function filterLots(
   replica: Replica,
   auctionId: string,
   filterName: LotFilterName,
   query = "",
-): Lot[] {
+): readonly Lot[] {
   const filter: LotFilter = LOT_FILTERS[filterName];
+  const lots = replica.listRows("lot", "auctionId", auctionId);
+  const photoRevision = filter.dependsOnPhotos
+    ? replica.getEntityRevision("photo")
+    : 0;
+  const inputKey = `${photoRevision}/${query}`;
+
+  const resultCache =
+    resultCaches.get(replica) ?? new Map<string, FilterResult>();
+  resultCaches.set(replica, resultCache);
+  // A search has its own entry, so that it does not evict the filter's count.
+  const cacheKey = `${auctionId}/${filterName}/${query !== ""}`;
+  const cachedResult = resultCache.get(cacheKey);
+  const previous =
+    cachedResult?.inputKey === inputKey ? cachedResult : undefined;
+  if (previous?.lots === lots) return previous.matchingLots;
+
   const matchesQuery = createSearchMatcher(query);
-  return replica
-    .listRows("lot", "auctionId", auctionId)
-    .filter(
-      lot =>
-        filter.matches(lot, replica) &&
+  const matchFlags = lots.map((lot, index) =>
+    previous?.lots[index] === lot
+      ? previous.matchFlags[index] === true
+      : filter.matches(lot, replica) &&
         (query === "" || matchesQuery(getSearchText(lot))),
-    );
+  );
+  const matchingLots = lots.filter((_lot, index) => matchFlags[index]);
+  resultCache.set(cacheKey, { lots, inputKey, matchFlags, matchingLots });
+  return matchingLots;
 }

@@ -15,13 +15,13 @@ export function useReplica<Value>(
   selector: (replica: Replica) => Value,
 ): Value {
   const { replica } = getEngine();
-  return useStore(replica.store, () => selector(replica));
+  return useStore(replica.viewStore, () => selector(replica));
 }
 
 export function useSyncState<Value>(
   selector: (state: SyncState) => Value,
 ): Value {
-  return useStore(getEngine().replica.store, selector);
+  return useStore(getEngine().replica.viewStore, selector);
 }
 
 export function useRow<Name extends EntityName>(

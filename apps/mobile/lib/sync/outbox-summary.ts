@@ -42,8 +42,17 @@ function summarizeOutbox(changes: readonly PendingChange[]): OutboxSummary {
   };
 }
 
+// The outbox array is immutable, so its summary can be cached by identity.
+const summaryCache = new WeakMap<readonly PendingChange[], OutboxSummary>();
+
+function getOutboxSummary(changes: readonly PendingChange[]): OutboxSummary {
+  const summary = summaryCache.get(changes) ?? summarizeOutbox(changes);
+  summaryCache.set(changes, summary);
+  return summary;
+}
+
 export function useOutboxSummary(): OutboxSummary {
-  return useSyncState(useShallow(state => summarizeOutbox(state.changes)));
+  return useSyncState(useShallow(state => getOutboxSummary(state.changes)));
 }
 
 /** Formats "1 pending change · 3 photos to upload"; empty if nothing is queued. */

@@ -30,6 +30,12 @@ export class Outbox {
     return this.replica.store.getState().changes;
   }
 
+  isCreatePending(rowId: string): boolean {
+    return this.replica.changeList
+      .listRowChanges(rowId)
+      .some(change => change.operation === "create");
+  }
+
   /** While offline only the pull probes the server, so that edits keep coalescing. */
   canSend(): boolean {
     return this.replica.store.getState().isOnline;
@@ -69,19 +75,31 @@ export class Outbox {
     });
   }
 
-  /** Marks `change` as sent. Resolves to false if it was superseded or another tab sent it. */
-  async claimChange(change: PendingChange): Promise<boolean> {
-    const isStored = await this.enqueueStorageTask(() =>
-      this.adapters.outboxStorage.hasChange(change.id),
+  /**
+   * Marks the leading `changes` as sent and resolves to them. It stops at the
+   * first one that was superseded meanwhile or that another tab sent.
+   */
+  async claimChanges(changes: PendingChange[]): Promise<PendingChange[]> {
+    const storedFlags = await this.enqueueStorageTask(() =>
+      Promise.all(
+        changes.map(({ id }) => this.adapters.outboxStorage.hasChange(id)),
+      ),
     );
-    if (!this.listChanges().includes(change)) return false;
-    if (!isStored && !this.unstoredIds.has(change.id)) {
-      this.replica.applyUpdate({ removedChanges: [change] });
-      return false;
-    }
-    if (!change.isSent)
-      await this.commitUpdate({ savedChanges: [{ ...change, isSent: true }] });
-    return true;
+    const removedChanges = changes.filter(
+      ({ id }, index) => !storedFlags[index] && !this.unstoredIds.has(id),
+    );
+    if (removedChanges.length > 0) this.replica.applyUpdate({ removedChanges });
+
+    const staleIndex = changes.findIndex(
+      change => this.replica.changeList.findChange(change) !== change,
+    );
+    const claimedChanges =
+      staleIndex < 0 ? changes : changes.slice(0, staleIndex);
+    const savedChanges = claimedChanges
+      .filter(change => !change.isSent)
+      .map(change => ({ ...change, isSent: true }));
+    if (savedChanges.length > 0) await this.commitUpdate({ savedChanges });
+    return claimedChanges;
   }
 
   /** Rolls back `change` and its dependents, which stay stored for the user to resolve. */

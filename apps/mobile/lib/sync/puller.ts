@@ -1,5 +1,6 @@
 import { COMPANY_SCOPE } from "@lotwright/core/entities";
 import { isApiError } from "@lotwright/core/errors";
+import type { ChangeEvent } from "@lotwright/core/realtime";
 
 import { BackgroundTask } from "./background-task";
 import type { Replica } from "./replica";
@@ -34,6 +35,19 @@ export class Puller {
       if (!scopes || scopes.includes(scope)) this.staleScopes.add(scope);
     }
     this.task.requestRun();
+  }
+
+  /** Applies the event's rows if it has them. The cursor stays, so a later pull fills any gap. */
+  handleChangeEvent({ scopes, records }: ChangeEvent): void {
+    const { loadedScopes } = this.replica.store.getState();
+    if (records && scopes?.every(scope => loadedScopes.includes(scope))) {
+      this.replica.applyUpdate({ records });
+      this.adapters.rowStorage
+        .saveRecords(records)
+        .catch(() => this.requestPull(scopes));
+    } else {
+      this.requestPull(scopes);
+    }
   }
 
   private listKeptScopes(): string[] {

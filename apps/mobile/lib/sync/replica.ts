@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { groupItems } from "@lotwright/core/collections";
 import {
   ENTITY_NAMES,
   type EntityName,
@@ -12,6 +11,8 @@ import { compareLots } from "@lotwright/core/entities/lot";
 import { comparePhotos } from "@lotwright/core/entities/photo";
 import { SAVED_LOT_COMPARATORS } from "@lotwright/core/library/tree";
 
+import { ChangeList } from "./change-list";
+import { createCoalescedStore, type ReadonlyStore } from "./coalesced-store";
 import type { PendingChange } from "./pending-change";
 import type { RowComparator } from "./row-index";
 import { RowTable } from "./row-table";
@@ -59,6 +60,12 @@ export class Replica {
     hasMoreByScope: {},
   }));
 
+  /** What components subscribe to, so that a bulk edit does not run their selectors per row. */
+  readonly viewStore: ReadonlyStore<SyncState> = createCoalescedStore(
+    this.store,
+  );
+  readonly changeList = new ChangeList();
+
   /** Increases with every update. */
   revision = 0;
 
@@ -92,14 +99,29 @@ export class Replica {
     field: Field,
     value: Row<Name>[Field],
   ): readonly Row<Name>[] {
-    return this.tables[entity].listRows(field, value) as readonly Row<Name>[];
+    return this.tables[entity]
+      .getIndex(field)
+      .listRows(value) as readonly Row<Name>[];
+  }
+
+  /** Like `listRows(...).length`, without sorting. */
+  countRows<Name extends EntityName, Field extends keyof Row<Name> & string>(
+    entity: Name,
+    field: Field,
+    value: Row<Name>[Field],
+  ): number {
+    return this.tables[entity].getIndex(field).countRows(value);
+  }
+
+  /** Returns a number that increases whenever a row of `entity` changes. */
+  getEntityRevision(entity: EntityName): number {
+    return this.tables[entity].revision;
   }
 
   listAllRows<Name extends EntityName>(entity: Name): readonly Row<Name>[] {
-    return this.tables[entity].listRows(
-      "deletedAt",
-      null,
-    ) as readonly Row<Name>[];
+    return this.tables[entity]
+      .getIndex("deletedAt")
+      .listRows(null) as readonly Row<Name>[];
   }
 
   /** Lists the entity's tombstones. The array is not memoized. */
@@ -141,31 +163,14 @@ export class Replica {
       this.revisionsByRow.set(row, this.revision);
     }
 
-    const touchedChanges = [...savedChanges, ...removedChanges];
-    const changes =
-      touchedChanges.length > 0
-        ? this.mergeChanges(touchedChanges, savedChanges)
-        : this.store.getState().changes;
-    const changesByRowId = groupItems(changes, change => change.entityId);
+    this.changeList.updateChanges(savedChanges, removedChanges);
     const refreshRow = (entity: EntityName, id: string): void =>
-      this.tables[entity].refreshRow(id, changesByRowId.get(id) ?? []);
+      this.tables[entity].refreshRow(id, this.changeList.listRowChanges(id));
 
     for (const { entity, row } of [...droppedRecords, ...records])
       refreshRow(entity, row.id);
-    for (const { entity, entityId } of touchedChanges)
+    for (const { entity, entityId } of [...savedChanges, ...removedChanges])
       refreshRow(entity, entityId);
-    this.store.setState({ changes });
-  }
-
-  private mergeChanges(
-    touchedChanges: PendingChange[],
-    savedChanges: PendingChange[],
-  ): PendingChange[] {
-    const touchedIds = new Set(touchedChanges.map(change => change.id));
-    return this.store
-      .getState()
-      .changes.filter(change => !touchedIds.has(change.id))
-      .concat(savedChanges)
-      .sort((left, right) => left.sequence - right.sequence);
+    this.store.setState({ changes: this.changeList.changes });
   }
 }

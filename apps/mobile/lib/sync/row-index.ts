@@ -40,6 +40,10 @@ export class RowIndex {
     }
   }
 
+  countRows(value: unknown): number {
+    return this.groups.get(value)?.rows.size ?? 0;
+  }
+
   listRows(value: unknown): readonly Row[] {
     const group = this.groups.get(value);
     if (!group) return NO_ROWS;

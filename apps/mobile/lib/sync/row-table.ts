@@ -7,6 +7,8 @@ import { type RowComparator, RowIndex } from "./row-index";
 export class RowTable {
   readonly confirmedRows = new Map<string, Row>();
   readonly visibleRows = new Map<string, Row>();
+  /** Increases whenever a visible row changes. */
+  revision = 0;
   private readonly indexes = new Map<string, RowIndex>();
 
   constructor(private readonly compareRows: RowComparator) {}
@@ -17,13 +19,14 @@ export class RowTable {
     const nextRow = changes.reduce(applyChange, this.confirmedRows.get(id));
     if (nextRow === previousRow) return;
 
+    this.revision += 1;
     if (nextRow) this.visibleRows.set(id, nextRow);
     else this.visibleRows.delete(id);
     for (const index of this.indexes.values())
       index.replaceRow(previousRow, nextRow);
   }
 
-  listRows(field: string, value: unknown): readonly Row[] {
+  getIndex(field: string): RowIndex {
     let index = this.indexes.get(field);
     if (!index) {
       index = new RowIndex(field, this.compareRows);
@@ -31,6 +34,6 @@ export class RowTable {
         index.replaceRow(undefined, row);
       this.indexes.set(field, index);
     }
-    return index.listRows(value);
+    return index;
   }
 }

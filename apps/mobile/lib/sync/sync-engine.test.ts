@@ -18,11 +18,7 @@ const photoUri = `data:image/jpeg;base64,${(await createJpeg()).toString("base64
 async function startDevice(user, auctionId) {
   const device = new TestDevice(server.url, user);
   onTestFinished(() => device.engine.stop());
-  await device.engine.start();
-  await device.engine.openScope(auctionId);
-  await expect
-    .poll(() => device.engine.replica.store.getState().cursors[auctionId])
-    .toBeDefined();
+  await device.openAuction(auctionId);
   return device;
 }
 
@@ -231,4 +227,62 @@ test("entity.changed pulls a colleague's delete", async () => {
       device.engine.replica.listRows("lot", "auctionId", lot.auctionId),
     )
     .toEqual([]);
+});
+
+test("the rows of an entity.changed event are shown without a pull", async () => {
+  const { device, lot } = await startOfflineDeviceWithLot();
+
+  device.realtime.emitEvent({
+    type: "entity.changed",
+    scopes: [lot.auctionId],
+    records: [
+      {
+        entity: "lot",
+        row: { ...lot, version: lot.version + 1, title: "Stool" },
+      },
+    ],
+  });
+
+  expect(device.engine.replica.findRow("lot", lot.id).title).toBe("Stool");
+});
+
+test("a refusal in the middle of a batch refuses only that change", async () => {
+  const { device, auctionId, mutations } = await startOfflineDeviceWithLot();
+  for (const lotNumber of ["2", "1", "3"])
+    await mutations.createRow("lot", { auctionId, lotNumber });
+
+  await reconnectAndFlush(device);
+
+  expect(device.listChanges()).toMatchObject([
+    { patch: { lotNumber: "1" }, refusal: { code: "LOT_NUMBER_USED" } },
+  ]);
+  expect(await listServerLots(auctionId)).toHaveLength(3);
+});
+
+test("a synchronous bulk edit notifies components twice", async () => {
+  const { device, auctionId, mutations } = await startOfflineDeviceWithLot();
+  await expect
+    .poll(() => device.engine.replica.store.getState().isOnline)
+    .toBe(false);
+  const notifiedCounts = [];
+  device.engine.replica.viewStore.subscribe(state =>
+    notifiedCounts.push(state.changes.length),
+  );
+
+  await Promise.all(
+    Array.from({ length: 50 }, () =>
+      mutations.createRow("lot", { auctionId, lotNumber: "9" }),
+    ),
+  );
+
+  expect(notifiedCounts).toEqual([1, 50]);
+});
+
+test("NUL and an unpaired surrogate do not block the outbox", async () => {
+  const { device, lot, mutations } = await startOfflineDeviceWithLot();
+  await mutations.updateRow("lot", lot.id, { title: "Oak\0 chair\ud83e" });
+
+  await reconnectAndFlush(device);
+
+  expect((await admin.api.lot.get({ id: lot.id })).title).toBe("Oak chair");
 });

@@ -3,6 +3,7 @@ import { isApiError } from "@lotwright/core/errors";
 import { ConnectionError } from "@/lib/api/errors";
 
 import type { BackgroundTask } from "./background-task";
+import { EDIT_LANE } from "./edit-lane";
 import { Outbox } from "./outbox";
 import type { PendingChange } from "./pending-change";
 import { Puller } from "./puller";
@@ -10,6 +11,7 @@ import { Replica, type SyncState } from "./replica";
 import { RowMutations } from "./row-mutations";
 import { createSendLane } from "./send-lane";
 import type { RealtimeEvent, SyncAdapters } from "./sync-adapters";
+import { UPLOAD_LANE } from "./upload-lane";
 
 /** Keystrokes within this delay coalesce into one request. */
 const SEND_DELAY_MS = 100;
@@ -33,8 +35,8 @@ export class SyncEngine {
     const onError = (error: unknown): void => this.handleRequestError(error);
     this.mutations = new RowMutations(outbox, adapters);
     this.puller = new Puller(this.replica, adapters, memberId, onError);
-    this.editLane = createSendLane("edits", outbox, adapters, onError);
-    this.uploadLane = createSendLane("uploads", outbox, adapters, onError);
+    this.editLane = createSendLane(EDIT_LANE, outbox, adapters, onError);
+    this.uploadLane = createSendLane(UPLOAD_LANE, outbox, adapters, onError);
   }
 
   /** Resolves once the stored headers and outbox are loaded; needs no network. */
@@ -136,7 +138,7 @@ export class SyncEngine {
   }
 
   private handleRealtimeEvent(event: RealtimeEvent): void {
-    if (event.type === "entity.changed") this.puller.requestPull(event.scopes);
+    if (event.type === "entity.changed") this.puller.handleChangeEvent(event);
     if (event.type === "disconnected") this.pullLoadedScopes();
     if (event.type === "ready") {
       this.puller.requestPull(null);

@@ -32,6 +32,8 @@ export const companies = pgTable("companies", {
   aiInstructions: text().notNull().default(""),
   /** The highest version given to any row of the company. */
   versionCounter: bigint({ mode: "number" }).notNull(),
+  /** Identifies the last write. Unlike a version, it never recurs after a restore. */
+  commitId: uuid().notNull().defaultRandom(),
   /** Changing it invalidates every cursor of the company. */
   syncEpoch: uuid().notNull().defaultRandom(),
 });

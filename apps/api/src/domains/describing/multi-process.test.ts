@@ -1,6 +1,3 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { createApiClient } from "@lotwright/core/api-client";
@@ -9,6 +6,7 @@ import {
   createCompletion,
   startModelServer,
 } from "@lotwright/dev/testing/model-server";
+import { spawnServer } from "@lotwright/dev/testing/spawn-server";
 import {
   createPhotographedAuction,
   listAiStatuses,
@@ -19,22 +17,9 @@ import {
   TEST_PASSWORD,
 } from "@lotwright/dev/testing/test-users";
 
-async function spawnServer(environment) {
-  const child = spawn(
-    process.execPath,
-    ["--import", "tsx", "dev/testing/server-process.ts"],
-    {
-      env: { ...process.env, ...environment },
-      stdio: ["ignore", "inherit", "inherit", "ipc"],
-    },
-  );
-  const exited = once(child, "exit");
-  async function killProcess() {
-    child.kill("SIGKILL");
-    await exited;
-  }
+async function startServerProcess(environment) {
+  const { url: baseUrl, killProcess } = await spawnServer(environment);
   onTestFinished(killProcess);
-  const [baseUrl] = await once(child, "message");
   return {
     killProcess,
     connectUser: token => ({ api: createApiClient({ baseUrl, token }) }),
@@ -46,7 +31,7 @@ async function setUpAuction(lotCount) {
   const testEnvironment = await createTestEnvironment();
   onTestFinished(() => testEnvironment.dispose().then(model.close));
   const environment = { ...testEnvironment.environment, ...model.environment };
-  const server = await spawnServer(environment);
+  const server = await startServerProcess(environment);
   const { token } = await server.connectUser().api.auth.signup({
     name: "Ada",
     companyName: "Test Auctions",
@@ -60,7 +45,7 @@ async function setUpAuction(lotCount) {
 
 test("two server processes keep at most three requests in flight", async () => {
   const { model, environment, admin, id } = await setUpAuction(20);
-  await spawnServer(environment);
+  await startServerProcess(environment);
   let inFlightCount = 0;
   let maxInFlightCount = 0;
   model.handleRequest = async () => {
@@ -91,7 +76,7 @@ test("a batch finishes after its server is killed", async () => {
 
   await server.killProcess();
   model.reset();
-  const nextServer = await spawnServer(environment);
+  const nextServer = await startServerProcess(environment);
 
   await expect
     .poll(() => listAiStatuses(nextServer.connectUser(token), id))

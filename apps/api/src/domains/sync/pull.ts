@@ -15,20 +15,9 @@ import type { Database } from "@/api/db/connection";
 import { getEntityTable } from "@/api/db/entity-tables";
 import type { Actor } from "@/api/domains/accounts/sessions";
 
-const PAGE_SIZE = 2000;
+import { findCursorVersion, formatCursor } from "./cursor";
 
-/** Returns the cursor's version, or null if the cursor no longer holds. */
-function parseCursor(
-  cursor: string | undefined,
-  expectedPrefix: string,
-  versionCounter: number,
-): number | null {
-  if (!cursor?.startsWith(expectedPrefix)) return null;
-  const version = Number(cursor.slice(expectedPrefix.length));
-  return Number.isSafeInteger(version) && version <= versionCounter
-    ? version
-    : null;
-}
+const PAGE_SIZE = 2000;
 
 function buildScopeFilter(entity: EntityName, scope: string): SQL | undefined {
   const table = getEntityTable(entity);
@@ -77,19 +66,18 @@ export function pullChanges(
   return database.transaction(
     async snapshot => {
       const reader = new CompanyReader(snapshot, actor.companyId);
-      const { syncEpoch, versionCounter } = await reader.getRow(
-        "company",
-        actor.companyId,
-      );
+      const company = await reader.getRow("company", actor.companyId);
       const auction =
         scope === COMPANY_SCOPE
           ? null
           : await reader.getRow("auction", scope, { includeDeleted: true });
-      // A merge moves rows out without tombstones, so it must reset the scope.
-      const mergeMarker = auction?.status === "merged" ? "merged." : "";
 
-      const cursorPrefix = `${mergeMarker}${syncEpoch}.${actor.role}.${actor.memberVersion}.`;
-      const afterVersion = parseCursor(cursor, cursorPrefix, versionCounter);
+      const cursorSource = { company, auction, actor };
+      const afterVersion = await findCursorVersion(
+        snapshot,
+        cursorSource,
+        cursor,
+      );
       const changedRecords = await listChangedRecords(
         reader,
         actor.role,
@@ -100,9 +88,10 @@ export function pullChanges(
 
       return {
         records: changedRecords.slice(0, PAGE_SIZE),
-        cursor:
-          cursorPrefix +
-          (nextRecord ? nextRecord.row.version - 1 : versionCounter),
+        cursor: formatCursor(
+          cursorSource,
+          nextRecord ? nextRecord.row.version - 1 : company.versionCounter,
+        ),
         hasMore: nextRecord !== undefined,
         isReset: afterVersion === null,
       };

@@ -12,6 +12,9 @@ import type { Settings } from "@/api/settings";
 
 import type { MediaStore, StoredObject } from "./media-store";
 
+const CONNECTION_TIMEOUT_MS = 10_000;
+const SOCKET_IDLE_TIMEOUT_MS = 60_000;
+
 function createClient({
   S3_ENDPOINT,
   S3_REGION,
@@ -24,6 +27,10 @@ function createClient({
     credentials: {
       accessKeyId: S3_ACCESS_KEY_ID,
       secretAccessKey: S3_SECRET_ACCESS_KEY,
+    },
+    requestHandler: {
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      socketTimeout: SOCKET_IDLE_TIMEOUT_MS,
     },
     // Self-hosted servers often lack bucket subdomains and checksum trailers.
     forcePathStyle: true,

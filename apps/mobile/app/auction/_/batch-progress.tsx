@@ -12,7 +12,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useOnlineCommand } from "@/lib/api/use-online-command";
 import { useWritePermission } from "@/lib/session/hooks";
-import { useReplica, useRow, useRows } from "@/lib/sync/hooks";
+import { useReplica, useRow } from "@/lib/sync/hooks";
 
 import { useDescribeLots } from "./use-describe-lots";
 
@@ -49,13 +49,15 @@ function RemainingTime({
 /** The auction's running batch, or what its last batch left undone. */
 export function BatchProgress({ auctionId }: { auctionId: string }): ReactNode {
   const batch = useRow("auction", auctionId)?.aiBatch;
-  const lots = useRows("lot", "auctionId", auctionId);
+  const lots = useReplica(
+    replica => batch && replica.listRows("lot", "auctionId", auctionId),
+  );
   const canEdit = useWritePermission("lot.edit", auctionId);
   const { describeLots } = useDescribeLots(auctionId);
   const stopCommand = useOnlineCommand(api =>
     api.describing.stopBatch({ id: auctionId }),
   );
-  if (!batch) return null;
+  if (!batch || !lots) return null;
 
   const { totalCount, pendingLots, retryableLots, remainingMs } =
     getBatchProgress(batch, lots);

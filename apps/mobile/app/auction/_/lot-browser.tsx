@@ -1,10 +1,8 @@
 import { type ReactNode, useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { filterLots } from "@/lib/catalog/lot-filters";
 import {
   resetLotListState,
   useLotListState,
@@ -16,6 +14,7 @@ import { LotFilterBar } from "./lot-filter-bar";
 import { LotList } from "./lot-list";
 import { SelectionHeader } from "./selection-header";
 import { UploadProgress } from "./upload-progress";
+import { useFilteredLotIds } from "./use-filtered-lot-ids";
 
 type LotBrowserProps = { auctionId: string; activeLotId?: string };
 
@@ -27,16 +26,9 @@ export function LotBrowser({
   useEffect(() => () => resetLotListState(auctionId), [auctionId]);
   const deferredQuery = useDeferredValue(query);
   const hasLots = useReplica(
-    replica => replica.listRows("lot", "auctionId", auctionId).length > 0,
+    replica => replica.countRows("lot", "auctionId", auctionId) > 0,
   );
-  // Selecting ids means that typing in a lot re-renders its row and not the list.
-  const lotIds = useReplica(
-    useShallow(replica =>
-      filterLots(replica, auctionId, filterName, deferredQuery).map(
-        lot => lot.id,
-      ),
-    ),
-  );
+  const lotIds = useFilteredLotIds(auctionId, filterName, deferredQuery);
 
   if (!hasLots) {
     return (
