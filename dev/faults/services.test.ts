@@ -9,7 +9,7 @@ import {
   listAiStatuses,
 } from "../testing/test-auction";
 import {
-  createJpeg,
+  createJpegUri,
   createTestLot,
   uploadTestPhoto,
 } from "../testing/test-catalog";
@@ -39,7 +39,7 @@ test("a photo stays queued while the disk is full, then uploads", async () => {
     Object.assign(new Error("No space left on device"), { code: "ENOSPC" }),
   );
 
-  const photoUri = `data:image/jpeg;base64,${(await createJpeg()).toString("base64")}`;
+  const photoUri = await createJpegUri();
   await device.engine.mutations.addPhoto(
     photoUri,
     { lotId: lot.id },

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { COMPANY_SCOPE } from "@lotwright/core/entities";
 import type { RunningServer } from "@/api/server";
 
-import { createJpeg, createTestLot } from "../testing/test-catalog";
+import { createJpegUri, createTestLot } from "../testing/test-catalog";
 import { TestDevice } from "../testing/test-device";
 import { createTeam, type TestUser } from "../testing/test-users";
 import { waitUntil } from "../testing/wait-until";
@@ -17,7 +17,7 @@ import { DEVICE_ROLES, generatePlan, type Step } from "./plan";
 import type { Edit } from "./write-log";
 
 const STEP_INTERVAL_MS = 10;
-const PHOTO_URI = `data:image/jpeg;base64,${(await createJpeg()).toString("base64")}`;
+const PHOTO_URI = await createJpegUri();
 
 type StepContext = {
   device: TestDevice;

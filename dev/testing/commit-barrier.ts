@@ -7,10 +7,13 @@ type CommitBarrier = {
   release(): Promise<void>;
 };
 
-/** Blocks every `runWrite` after it has written its rows and before it commits. */
-export async function blockCommits(pool: pg.Pool): Promise<CommitBarrier> {
+/** Blocks writes to `tableName`. The default is the table that `runWrite` writes just before it commits. */
+export async function blockCommits(
+  pool: pg.Pool,
+  tableName = "past_commits",
+): Promise<CommitBarrier> {
   const client = await pool.connect();
-  await client.query("begin; lock table past_commits in exclusive mode");
+  await client.query(`begin; lock table ${tableName} in share mode`);
 
   return {
     waitForBlockedWrite: () =>

@@ -16,6 +16,11 @@ export function createJpeg(
     .toBuffer();
 }
 
+export async function createJpegUri(): Promise<string> {
+  const jpeg = await createJpeg();
+  return `data:image/jpeg;base64,${jpeg.toString("base64")}`;
+}
+
 /** Creates a lot, in a new auction unless `fields` names one. */
 export async function createTestLot(
   { api }: TestUser,

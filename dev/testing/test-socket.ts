@@ -15,12 +15,17 @@ type TestSocket = {
 export async function openTestSocket(
   serverUrl: string,
   token: string,
+  onEvent?: (event: ServerEvent) => void,
 ): Promise<TestSocket> {
   const socket = new WebSocket(`${serverUrl.replace("http", "ws")}/ws`);
   const events: ServerEvent[] = [];
   const closeCode = new Promise<number>(resolve => socket.on("close", resolve));
   const sendEvent = (event: object): void => socket.send(JSON.stringify(event));
-  socket.on("message", data => events.push(JSON.parse(String(data))));
+  socket.on("message", data => {
+    const event: ServerEvent = JSON.parse(String(data));
+    events.push(event);
+    onEvent?.(event);
+  });
 
   await once(socket, "open");
   sendEvent({ type: "auth", token });

@@ -14,7 +14,7 @@ const VALUES_PER_FIELD = Number(process.env.FUZZ_VALUES ?? 5);
 
 const modelServer = await startModelServer();
 const server = await startTestServer({
-  environment: { ...modelServer.environment, PROCESS_ROLE: "api" },
+  environment: modelServer.environment,
   services: {
     mail: { sendMessage: async () => {} },
     speech: createSampleSpeechService(),

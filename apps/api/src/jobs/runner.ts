@@ -1,113 +1,83 @@
-import { EventEmitter } from "node:events";
+import { setTimeout } from "node:timers/promises";
 
-import {
-  run,
-  type Task,
-  type WorkerEvents,
-  Logger as WorkerLogger,
-} from "graphile-worker";
 import type pg from "pg";
 
-import { openPersistentClient } from "@/api/db/persistent-client";
-import { unwrapQueryError } from "@/api/db/query-error";
 import type { ServerContext } from "@/api/server-context";
 
 import type { Job } from "./job";
+import { startWorkerPool, type WorkerPool } from "./worker-pool";
 
-const WORKER_CONCURRENCY = 16;
-const POLL_INTERVAL_MS = 100;
 const RECOVERY_INTERVAL_MS = 2000;
 
-/** Lists the worker pools that hold job locks but not their advisory lock. */
-async function listOrphanedPoolIds(pool: pg.Pool): Promise<string[]> {
-  const { rows } = await pool.query<{ locked_by: string }>(`
-    select locked_by
-    from (
-      select distinct locked_by from graphile_worker.jobs
-      where locked_by is not null
-    ) as pools
-    where pg_try_advisory_xact_lock_shared(hashtext(locked_by))`);
-  return rows.map(row => row.locked_by);
+type JobLock = {
+  key: string;
+  jobId: string;
+  poolId: string;
+  isPoolDead: boolean;
+};
+
+/** Lists the job locks of dead pools, and those that `ownPool` holds without running the job. */
+async function listAbandonedLocks(
+  pool: pg.Pool,
+  ownPool: WorkerPool,
+): Promise<JobLock[]> {
+  const { rows } = await pool.query<JobLock>(`
+    select id || ' ' || locked_at as key, id as "jobId", locked_by as "poolId",
+      pg_try_advisory_xact_lock_shared(hashtext(locked_by)) as "isPoolDead"
+    from graphile_worker.jobs
+    where locked_by is not null`);
+  return rows.filter(({ jobId, poolId, isPoolDead }) =>
+    poolId === ownPool.id ? !ownPool.runningJobIds.has(jobId) : isPoolDead,
+  );
 }
 
 /**
- * Unlocks the jobs of killed processes, which graphile-worker would leave
- * locked for four hours. A pool must be orphaned in two consecutive checks, so
- * that one which is starting or reconnecting keeps its jobs.
+ * Runs `jobs`, and unlocks those that a killed process or a lost database
+ * response would leave locked for four hours. Resolves to a stop function.
  */
-function startJobRecovery({ pool, logger }: ServerContext): NodeJS.Timeout {
-  let previousPoolIds: string[] = [];
-
-  return setInterval(async () => {
-    try {
-      const poolIds = await listOrphanedPoolIds(pool);
-      const deadPoolIds = poolIds.filter(poolId =>
-        previousPoolIds.includes(poolId),
-      );
-      previousPoolIds = poolIds;
-      if (deadPoolIds.length > 0) {
-        await pool.query("select graphile_worker.force_unlock_workers($1)", [
-          deadPoolIds,
-        ]);
-      }
-    } catch (error) {
-      logger.warn({ err: error }, "Job recovery failed");
-    }
-  }, RECOVERY_INTERVAL_MS);
-}
-
-/** Starts workers for `jobs`. Resolves to the function that stops them. */
 export async function startJobRunner(
   context: ServerContext,
   jobs: Job<never>[],
 ): Promise<() => Promise<void>> {
-  const { pool, logger, settings } = context;
-  const events: WorkerEvents = new EventEmitter();
-  const poolId = new Promise<string>(resolve => {
-    events.once("pool:create", ({ workerPool }) => resolve(workerPool.id));
-  });
+  const { pool, logger } = context;
+  const controller = new AbortController();
+  let workerPool = await startWorkerPool(context, jobs);
+  let previousLockKeys: string[] = [];
 
-  const createTask =
-    (job: Job<never>): Task =>
-    (payload, helpers) =>
-      job
-        .run(context, payload as never, helpers.abortSignal)
-        .catch((error: unknown) => {
-          // graphile-worker logs and stores the message.
-          throw unwrapQueryError(error);
-        });
+  async function recoverJobs(): Promise<void> {
+    const locks = await listAbandonedLocks(pool, workerPool);
+    // Two consecutive checks must agree, so that a starting or reconnecting pool keeps its jobs.
+    const poolIds = locks
+      .filter(lock => previousLockKeys.includes(lock.key))
+      .map(lock => lock.poolId);
+    previousLockKeys = locks.map(lock => lock.key);
 
-  const runner = await run({
-    pgPool: pool,
-    events,
-    concurrency: WORKER_CONCURRENCY,
-    pollInterval: POLL_INTERVAL_MS,
-    noHandleSignals: true,
-    gracefulShutdownAbortTimeout: 0,
-    taskList: Object.fromEntries(jobs.map(job => [job.name, createTask(job)])),
-    crontab: jobs
-      .flatMap(job => (job.schedule ? [`${job.schedule} ${job.name}`] : []))
-      .join("\n"),
-    logger: new WorkerLogger(
-      () => (level, message) =>
-        logger[level === "error" ? "error" : "debug"](message),
-    ),
-  });
-
-  const releasePoolLock = await openPersistentClient(
-    settings.DATABASE_URL,
-    logger,
-    async client => {
-      await client.query("select pg_advisory_lock(hashtext($1))", [
-        await poolId,
+    // graphile-worker unlocks only whole pools, so an abandoned lock also ends this one.
+    if (!workerPool.isRunning() || poolIds.includes(workerPool.id)) {
+      await workerPool.stop();
+      workerPool = await startWorkerPool(context, jobs);
+    }
+    if (poolIds.length > 0)
+      await pool.query("select graphile_worker.force_unlock_workers($1)", [
+        poolIds,
       ]);
-    },
-  );
-  const recoveryTimer = startJobRecovery(context);
+  }
 
+  async function runRecoveryLoop(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        await setTimeout(RECOVERY_INTERVAL_MS, undefined, { signal });
+        await recoverJobs();
+      } catch (error) {
+        if (!signal.aborted) logger.warn({ err: error }, "Job recovery failed");
+      }
+    }
+  }
+
+  const recoveryLoop = runRecoveryLoop(controller.signal);
   return async () => {
-    clearInterval(recoveryTimer);
-    await runner.stop();
-    await releasePoolLock();
+    controller.abort();
+    await recoveryLoop;
+    await workerPool.stop();
   };
 }

@@ -1,6 +1,9 @@
 import { afterAll, expect, onTestFinished, test } from "vitest";
 
-import { createJpeg, createTestLot } from "@lotwright/dev/testing/test-catalog";
+import {
+  createJpegUri,
+  createTestLot,
+} from "@lotwright/dev/testing/test-catalog";
 import { TestDevice } from "@lotwright/dev/testing/test-device";
 import { startTestServer } from "@lotwright/dev/testing/test-server";
 import {
@@ -13,7 +16,7 @@ const server = await startTestServer();
 afterAll(server.close);
 const admin = await createAdmin(server);
 const cataloger = await createColleague(server, admin, "cataloger", "Maya");
-const photoUri = `data:image/jpeg;base64,${(await createJpeg()).toString("base64")}`;
+const photoUri = await createJpegUri();
 
 async function startDevice(user, auctionId) {
   const device = new TestDevice(server.url, user);

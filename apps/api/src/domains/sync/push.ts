@@ -19,6 +19,7 @@ import {
 } from "@/api/domains/library/router";
 import { lotRouter } from "@/api/domains/lots/router";
 import { photoRouter } from "@/api/domains/photos/router";
+import { pickListItemRouter } from "@/api/domains/pick-list/router";
 import type { MemberContext } from "@/api/procedures";
 
 /** A push commits after this long, so that colleagues' writes get the company lock. */
@@ -34,6 +35,7 @@ const ENTITY_ROUTERS: Partial<Record<EntityName, EntityRouter>> = {
   importJob: {},
   lot: lotRouter,
   photo: photoRouter,
+  pickListItem: pickListItemRouter,
   savedLot: savedLotRouter,
   savedPhoto: savedPhotoRouter,
 } satisfies Record<EntityName & keyof ApiInputs, EntityRouter>;
