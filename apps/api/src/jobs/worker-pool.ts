@@ -69,13 +69,9 @@ export async function startWorkerPool(
     ),
   });
   let isRunning = true;
-  void runner.promise
-    .catch((error: unknown) =>
-      logger.warn({ err: error }, "The worker pool failed"),
-    )
-    .then(() => {
-      isRunning = false;
-    });
+  events.once("stop", () => {
+    isRunning = false;
+  });
 
   const id = await poolId;
   const releasePoolLock = await openPersistentClient(
