@@ -6,6 +6,8 @@ import { BREAKPOINTS, getCssVariables, PALETTES } from "./styles/tokens";
 export default {
   content: ["./app/**/*.{ts,tsx}", "./components/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
+  // A touch screen would otherwise keep the hover style after a tap.
+  future: { hoverOnlyWhenSupported: true },
   darkMode: "class",
   safelist: ["dark"],
   // Each Inter weight is its own family on phones, so font-* selects a family.

@@ -32,15 +32,20 @@ export function Shell({
 }): ReactNode {
   useAnnouncedLocation(state.routes[state.index]?.params);
   const tabsRoute = state.routes.find(route => route.name === "Tabs");
-  const isFullWindow = FULL_WINDOW_SCREENS.includes(
-    state.routes[state.index]?.name ?? "",
-  );
+  const screenName = state.routes[state.index]?.name ?? "";
+  const isFullWindow = FULL_WINDOW_SCREENS.includes(screenName);
   const hasRail = useLayout() !== "phone" && !isFullWindow;
 
   return (
     <View className="flex-1 flex-row bg-background">
       {tabsRoute && hasRail && (
-        <Rail activeTabName={getFocusedRouteNameFromRoute(tabsRoute)} />
+        <Rail
+          activeTabName={
+            screenName === "SavedLot"
+              ? "Library"
+              : getFocusedRouteNameFromRoute(tabsRoute)
+          }
+        />
       )}
       <View role="main" className="flex-1">
         {children}

@@ -20,7 +20,7 @@ export function LotScreen({ route }: StaticScreenProps<LotParams>): ReactNode {
     <AuctionGate auctionId={route.params.auctionId}>
       {() =>
         lot ? (
-          <Screen>
+          <Screen className="max-w-3xl">
             <LotEditor lot={lot} onClose={() => navigation.goBack()} />
           </Screen>
         ) : (

@@ -21,7 +21,7 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-1 px-6 py-10">
       <View className="mb-4 size-28 items-center justify-center rounded-full bg-tint">
-        <View className="absolute size-16 rotate-12 rounded-2xl bg-tag" />
+        <View className="absolute top-4 right-4 size-16 rotate-12 rounded-2xl bg-tag" />
         <View className="size-16 -rotate-6 items-center justify-center rounded-2xl border border-line bg-card">
           <Icon name={icon} size={30} className="text-primary" />
         </View>
