@@ -25,7 +25,7 @@ export function listMovedLots(
 ): MovedLot[] {
   return lots.flatMap(lot =>
     lot.origins
-      .filter(origin => origin.auctionId === sourceId)
+      .filter(origin => origin.auctionId === sourceId && !origin.relistedLotId)
       .map(origin => ({ lot, oldLotNumber: origin.lotNumber })),
   );
 }

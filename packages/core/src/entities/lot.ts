@@ -47,14 +47,21 @@ export const lotFieldsSchema = z.object({
 });
 export type LotFields = z.infer<typeof lotFieldsSchema>;
 
+const originSchema = z.object({
+  auctionId: z.string(),
+  lotNumber: z.string(),
+  /** The unsold lot that a relisting copied. Absent for a merge, which keeps the id. */
+  relistedLotId: z.string().optional(),
+});
+
 export const lotSchema = syncedRowSchema.extend({
   ...lotFieldsSchema.shape,
   auctionId: z.string(),
   sortKey: z.int(),
   /** The provisional number that the lot lost to a colleague's lot. */
   renumberedFrom: z.string().nullable(),
-  /** The auction and number that the lot had before each merge, oldest first. */
-  origins: z.array(z.object({ auctionId: z.string(), lotNumber: z.string() })),
+  /** The auction and number that the lot had before each merge or relisting, oldest first. */
+  origins: z.array(originSchema),
   aiStatus: z.enum(["none", "queued", "running", "done", "failed"]),
   aiError: z.string().nullable(),
   /** The fields whose current text the model wrote. */

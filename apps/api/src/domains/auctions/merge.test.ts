@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from "vitest";
 
 import { createTestLot } from "@lotwright/dev/testing/test-catalog";
+import { runTestImport } from "@lotwright/dev/testing/test-imports";
 import { startTestServer } from "@lotwright/dev/testing/test-server";
 import { createAdmin } from "@lotwright/dev/testing/test-users";
 
@@ -37,6 +38,16 @@ async function listConsignersByLot(auctionId) {
   );
 }
 
+/** Creates an auction whose lot 1 was won by bidder 7. */
+async function createWonLot(bidderName) {
+  const lot = await createTestLot(admin, { lotNumber: "1" });
+  await runTestImport(admin, `Lot,Bidder,Bidder Name\n1,7,${bidderName}`, {
+    auctionId: lot.auctionId,
+    type: "pickList",
+  });
+  return lot;
+}
+
 test("lots are numbered from 1 in source order, then in sale order", async () => {
   const third = await createTestLot(admin, { lotNumber: "1" });
   const second = await createTestLot(admin, { lotNumber: "10" });
@@ -49,6 +60,40 @@ test("lots are numbered from 1 in source order, then in sale order", async () =>
     { id: first.id, lotNumber: "1", origins: [{ lotNumber: "2" }] },
     { id: second.id, lotNumber: "2" },
     { id: third.id, lotNumber: "3" },
+  ]);
+});
+
+test("the merged auction takes the first platform that a source names", async () => {
+  const { id } = await api.auction.create({
+    title: "Source",
+    platform: "hibid",
+  });
+  const merged = await mergeAuctionsOf([
+    await createTestLot(admin),
+    { auctionId: id },
+  ]);
+  expect(merged.platform).toBe("hibid");
+});
+
+test("pick list items move with their lots", async () => {
+  const { id } = await mergeAuctionsOf([
+    await createWonLot("Jo"),
+    await createWonLot("Jo"),
+  ]);
+  expect((await api.pickListItem.list({ id })).items).toMatchObject([
+    { lotNumber: "1", bidderNumber: "7" },
+    { lotNumber: "2", bidderNumber: "7" },
+  ]);
+});
+
+test("different bidders with one number stay distinct", async () => {
+  const { id } = await mergeAuctionsOf([
+    await createWonLot("Jo"),
+    await createWonLot("Sam"),
+  ]);
+  expect((await api.pickListItem.list({ id })).items).toMatchObject([
+    { bidderName: "Jo", bidderNumber: "7" },
+    { bidderName: "Sam", bidderNumber: "7-2" },
   ]);
 });
 

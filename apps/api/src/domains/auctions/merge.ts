@@ -19,6 +19,7 @@ import { photos } from "@/api/db/schema/photos";
 import { getIdleStatus } from "@/api/domains/describing/stop-batch";
 
 import { mergeConsigners } from "./merge-consigners";
+import { mergePickLists } from "./merge-pick-lists";
 import { getWritableAuction } from "./writable-auction";
 
 // Tombstones move too, so that they can still be restored.
@@ -85,6 +86,7 @@ export async function mergeAuctions(
   const target = await writer.insertRow("auction", {
     title,
     saleDate: sources.find(source => source.saleDate)?.saleDate,
+    platform: sources.find(source => source.platform)?.platform,
     aiInstructions: sources.find(source => source.aiInstructions)
       ?.aiInstructions,
     assignedMemberIds: [
@@ -102,6 +104,7 @@ export async function mergeAuctions(
     consignerResolutions,
   );
   const lotCount = await moveLots(writer, auctionIds, target.id, replacements);
+  await mergePickLists(writer, auctionIds, target.id);
   const sourcePhotos = await writer.listRows(
     "photo",
     inArray(photos.auctionId, auctionIds),

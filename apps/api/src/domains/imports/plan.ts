@@ -43,6 +43,7 @@ export type ImportPlan = Pick<
 
 /** The current contents of the target auction; empty for a new one. */
 export type ImportTarget = {
+  auction: StoredRow<"auction"> | null;
   currency: Currency;
   lotsByNumber: Map<string, StoredRow<"lot">>;
   consigners: StoredRow<"consigner">[];
@@ -54,7 +55,9 @@ export async function loadTarget(
   reader: CompanyReader,
   auctionId: string | undefined,
 ): Promise<ImportTarget> {
-  if (auctionId) await getWritableAuction(reader, auctionId);
+  const auction = auctionId
+    ? await getWritableAuction(reader, auctionId)
+    : null;
 
   async function listRows<
     Name extends "lot" | "consigner" | "photo" | "pickListItem",
@@ -65,6 +68,7 @@ export async function loadTarget(
   }
 
   return {
+    auction,
     currency: (await reader.getRow("company", reader.companyId)).currency,
     lotsByNumber: new Map(
       (await listRows("lot")).map(lot => [lot.lotNumber, lot]),

@@ -66,6 +66,13 @@ export async function planImport(
     : planSale(input, target);
 }
 
+function listSheetNotes([firstName, ...skippedNames]: string[]): string[] {
+  if (skippedNames.length === 0) return [];
+  return [
+    `Only the sheet “${firstName}” is read. Skipped sheets: ${skippedNames.join(", ")}. To import one of those, save it as its own file.`,
+  ];
+}
+
 export async function previewImport(
   reader: CompanyReader,
   input: ImportInput,
@@ -103,7 +110,7 @@ export async function previewImport(
     problemCount: plan.problems.length,
     replacementCount: plan.replacements.length,
     statistics: plan.statistics,
-    notes: [...plan.notes, ...columnNotes],
+    notes: [...listSheetNotes(table.sheetNames), ...plan.notes, ...columnNotes],
     sampleRows: plan.acceptedRows.slice(0, SAMPLE_ROW_COUNT),
     problems: plan.problems.slice(0, MAX_LISTED_COUNT),
     replacements: plan.replacements.slice(0, MAX_LISTED_COUNT),

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 
 import { groupItems } from "@lotwright/core/collections";
 import {
@@ -9,8 +9,11 @@ import {
 } from "@lotwright/core/entities/library";
 import { compareLots, type Lot } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
+import type { CompanyReader } from "@/api/db/company-reader";
 import type { CompanyWriter } from "@/api/db/company-writer";
+import { auctions } from "@/api/db/schema/auctions";
 import { consigners } from "@/api/db/schema/consigners";
+import { lots as lotsTable } from "@/api/db/schema/lots";
 import { photos } from "@/api/db/schema/photos";
 import { getWritableAuction } from "@/api/domains/auctions/writable-auction";
 import { assignNextLotNumbers } from "@/api/domains/lots/numbering";
@@ -62,27 +65,64 @@ async function copyConsigners(
   return targetIds;
 }
 
-/** Copies unsold lots to the end of another auction, without their results. */
+/** Drops the lots that have a live copy in any auction. Throws if none remain. */
+async function excludeRelistedLots(
+  reader: CompanyReader,
+  lots: Lot[],
+): Promise<Lot[]> {
+  const lotIds = sql.param(lots.map(lot => lot.id));
+  const copies = await reader.listRows(
+    "lot",
+    sql`jsonb_path_query_array(${lotsTable.origins}, '$[*].relistedLotId') ?| ${lotIds}::text[]`,
+  );
+  const liveAuctions = await reader.listRows(
+    "auction",
+    inArray(
+      auctions.id,
+      copies.map(copy => copy.auctionId),
+    ),
+  );
+  const relistedIds = new Set(
+    copies
+      .filter(copy => liveAuctions.some(({ id }) => id === copy.auctionId))
+      .flatMap(copy => copy.origins.map(origin => origin.relistedLotId)),
+  );
+  const remainingLots = lots.filter(lot => !relistedIds.has(lot.id));
+  if (remainingLots.length === 0)
+    throw createApiError(
+      "CONFLICT",
+      `Already relisted in ${liveAuctions.map(auction => auction.title).join(", ")}`,
+    );
+  return remainingLots;
+}
+
+/** Copies unsold lots to the end of another auction, without their results. Skips those already relisted. */
 export async function relistLots(
   context: MemberContext,
   lotIds: string[],
   auctionId: string,
 ): Promise<Lot[]> {
   const { reader } = context;
-  const lots = (await reader.getRows("lot", [...new Set(lotIds)])).sort(
+  const selectedLots = (await reader.getRows("lot", [...new Set(lotIds)])).sort(
     compareLots,
   );
   if (
-    lots.some(lot => lot.saleResult !== "unsold" || lot.auctionId === auctionId)
+    selectedLots.some(
+      lot => lot.saleResult !== "unsold" || lot.auctionId === auctionId,
+    )
   )
     throw createApiError(
       "BAD_REQUEST",
       "Only unsold lots can be relisted, and only in another auction",
     );
 
+  const lots = await excludeRelistedLots(reader, selectedLots);
   const sourcePhotos = await reader.listRows(
     "photo",
-    inArray(photos.lotId, lotIds),
+    inArray(
+      photos.lotId,
+      lots.map(lot => lot.id),
+    ),
   );
   if (sourcePhotos.some(photo => !photo.storageKey))
     throw createApiError(
@@ -105,12 +145,25 @@ export async function relistLots(
 
   return copier.commitWrite(async writer => {
     const auction = await getWritableAuction(writer, auctionId);
+    // A concurrent request may have committed while the images were copied.
+    if ((await excludeRelistedLots(writer, lots)).length < lots.length)
+      throw createApiError(
+        "CONFLICT",
+        "A colleague just relisted some of these lots. Try again.",
+      );
     const consignerIds = await copyConsigners(writer, lots, auctionId);
     const newLots = copies.map(({ lot, lotId }) => ({
       ...snapshotSchema.parse(lot),
       id: lotId,
       auctionId,
       consignerId: consignerIds.get(lot.consignerId),
+      origins: [
+        {
+          auctionId: lot.auctionId,
+          lotNumber: lot.lotNumber,
+          relistedLotId: lot.id,
+        },
+      ],
       reserve: lot.reserve,
       location: lot.location,
       privateNotes: lot.privateNotes,

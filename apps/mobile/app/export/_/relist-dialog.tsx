@@ -42,9 +42,14 @@ export function RelistDialog({
       { auctionId, lotIds },
       {
         onSuccess({ items }) {
+          const skippedCount = lotIds.length - items.length;
+          const summary = `${formatCount(items.length, "lot")} relisted`;
           onClose();
           showToast({
-            message: `${formatCount(items.length, "lot")} relisted`,
+            message:
+              skippedCount > 0
+                ? `${summary}. ${formatCount(skippedCount, "lot was", "lots were")} relisted before.`
+                : summary,
             action: {
               label: "Open",
               onPress: () => navigation.navigate("Auction", { auctionId }),

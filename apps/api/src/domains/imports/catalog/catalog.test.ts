@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
+import writeXlsxFile from "write-excel-file/node";
 
 import { FORMAT_NAMES } from "@lotwright/core/platforms";
 import { startHttpServer } from "@lotwright/dev/testing/http-server";
@@ -24,6 +25,26 @@ const { api } = admin;
 async function importLots(content, overrides) {
   const { auctionId } = await runTestImport(admin, content, overrides);
   return (await api.lot.list({ id: auctionId })).items;
+}
+
+async function createAuctionWithLotDefaults() {
+  const { id, version } = await api.auction.create({ title: "Sale" });
+  const consigner = await api.consigner.create({
+    auctionId: id,
+    code: "MIL",
+    name: "Mill House",
+  });
+  return api.auction.update({
+    id,
+    baseVersion: version,
+    defaultConsignerId: consigner.id,
+    defaultStartingBid: "5",
+  });
+}
+
+async function listConsignerCodes(lots) {
+  const { items } = await api.consigner.list({ id: lots[0].auctionId });
+  return lots.map(lot => items.find(({ id }) => id === lot.consignerId)?.code);
 }
 
 test("a HiBid quantity makes the amounts per item", async () => {
@@ -84,6 +105,43 @@ test("the preview names the columns that it skips", async () => {
     buildImportInput("Lot,Maker\n1,Stickley"),
   );
   expect(notes).toEqual(["Skipped columns: Maker."]);
+});
+
+test("the preview names the sheets that it skips", async () => {
+  const workbook = await writeXlsxFile([
+    { sheet: "Day 1", data: [["Lot"], ["1"]] },
+    { sheet: "Day 2", data: [["Lot"], ["2"]] },
+    { sheet: "Empty", data: [] },
+  ]).toBuffer();
+  const { notes } = await api.importJob.preview(buildImportInput(workbook));
+  expect(notes).toEqual([expect.stringContaining("Skipped sheets: Day 2.")]);
+});
+
+test("a new lot takes the auction's defaults for its empty cells", async () => {
+  const { id, defaultConsignerId } = await createAuctionWithLotDefaults();
+  expect(
+    await importLots("Lot,StartingBid,Seller Code\n1,,", { auctionId: id }),
+  ).toMatchObject([{ startingBid: "5.00", consignerId: defaultConsignerId }]);
+});
+
+test("a row's own values override the auction's defaults", async () => {
+  const { id } = await createAuctionWithLotDefaults();
+  const lots = await importLots("Lot,StartingBid,Seller Code\n1,9,RIV", {
+    auctionId: id,
+  });
+  expect(lots).toMatchObject([{ startingBid: "9.00" }]);
+  expect(await listConsignerCodes(lots)).toEqual(["RIV"]);
+});
+
+test("the preview names the defaults that new lots take", async () => {
+  const { id } = await createAuctionWithLotDefaults();
+  const { notes } = await api.importJob.preview(
+    buildImportInput("Lot\n1", { auctionId: id }),
+  );
+  expect(notes).toEqual([
+    expect.stringContaining("go to Mill House"),
+    expect.stringContaining("start at $5"),
+  ]);
 });
 
 test("a file without a valid row fails and creates no auction", async () => {
@@ -179,14 +237,37 @@ test("Standard export then import is the identity", async () => {
     { noNullPrototype: true },
   );
 
+  const consignerCode = fc.string({
+    unit: fc.constantFrom(..."A07,;\"'=+-@É"),
+    minLength: 1,
+    maxLength: 6,
+  });
+
   await fc.assert(
     fc.asyncProperty(
       fc.array(lotFields, { minLength: 12, maxLength: 20 }),
-      async lots => {
+      fc.uniqueArray(consignerCode, { minLength: 6, maxLength: 10 }),
+      async (lots, codes) => {
         const { id } = await api.auction.create({ title: "Sale" });
-        for (const lot of lots) await api.lot.create({ ...lot, auctionId: id });
+        const consigners = await Promise.all(
+          codes.map(code =>
+            api.consigner.create({ auctionId: id, code, name: "Mill House" }),
+          ),
+        );
+        for (const [index, lot] of lots.entries())
+          await api.lot.create({
+            ...lot,
+            auctionId: id,
+            consignerId: consigners[index]?.id,
+          });
         const csv = await (await api.export.getLotsCsv({ id })).text();
-        expect(await importLots(csv)).toMatchObject(lots);
+
+        const importedLots = await importLots(csv);
+
+        expect(importedLots).toMatchObject(lots);
+        expect(await listConsignerCodes(importedLots)).toEqual(
+          lots.map((_lot, index) => codes[index]),
+        );
       },
     ),
     { seed: 10, numRuns: 3, endOnFailure: true },

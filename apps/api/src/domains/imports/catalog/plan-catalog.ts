@@ -105,6 +105,29 @@ function listNotes(lots: PlannedLot[]): string[] {
   return notes;
 }
 
+function listLotDefaultNotes(
+  lots: PlannedLot[],
+  { auction, consigners, currency }: ImportTarget,
+): string[] {
+  const notes: string[] = [];
+  const newLots = lots.filter(lot => !lot.existingLot);
+  const defaultConsigner = consigners.find(
+    ({ id }) => id === auction?.defaultConsignerId,
+  );
+  if (defaultConsigner && newLots.some(lot => !lot.consigner))
+    notes.push(
+      `New lots with no consigner go to ${defaultConsigner.name}, as set for this auction.`,
+    );
+  if (
+    auction?.defaultStartingBid &&
+    newLots.some(lot => !lot.patch.startingBid)
+  )
+    notes.push(
+      `New lots with no starting bid start at ${formatAmount(auction.defaultStartingBid, currency)}, as set for this auction.`,
+    );
+  return notes;
+}
+
 export function planCatalog(
   input: ImportInput,
   target: ImportTarget,
@@ -150,7 +173,7 @@ export function planCatalog(
       title: record.values.title ?? "",
       detail: describeRecord(record, target.currency),
     })),
-    notes: [...listNotes(lots), ...notes],
+    notes: [...listNotes(lots), ...listLotDefaultNotes(lots, target), ...notes],
     problems: [...rowProblems, ...problems],
     replacements: lots.flatMap(lot => lot.replacements),
     photos,

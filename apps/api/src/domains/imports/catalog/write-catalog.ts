@@ -1,4 +1,5 @@
 import { deriveAuthorshipPatch } from "@lotwright/core/authorship";
+import { resolveLotDefaults } from "@lotwright/core/entities/auction";
 import type { Lot } from "@lotwright/core/entities/lot";
 import {
   advanceNextLotNumber,
@@ -68,6 +69,7 @@ export async function writeCatalog(
     } else {
       newLots.push({
         ...values,
+        ...resolveLotDefaults(auction, values),
         auctionId,
         lotNumber,
         sortKey: getLotSortKey(lotNumber),

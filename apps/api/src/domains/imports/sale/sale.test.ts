@@ -104,3 +104,33 @@ test("a relisted lot keeps its photo and consigner", async () => {
     "1,Lamp,,1,,,,RIV,1_1.jpg",
   );
 });
+
+async function relistInNewAuction(lots) {
+  const { id } = await api.auction.create({ title: "Next sale" });
+  const { items } = await api.importJob.relistLots({
+    auctionId: id,
+    lotIds: lots.map(lot => lot.id),
+  });
+  return items;
+}
+
+test("relisting skips the lots that are already relisted", async () => {
+  const { lots } = await importSale("Lot\n1\n2\n10");
+  await relistInNewAuction(lots.slice(0, 2));
+  expect(await relistInNewAuction(lots)).toMatchObject([{ title: "Lamp" }]);
+});
+
+test("relisting the same lots again names the auction that has them", async () => {
+  const { lots } = await importSale("Lot\n1\n2\n10");
+  await relistInNewAuction(lots);
+  await expect(relistInNewAuction(lots)).rejects.toThrow(
+    "Already relisted in Next sale",
+  );
+});
+
+test("a lot can be relisted again after its copy's auction is deleted", async () => {
+  const { lots } = await importSale("Lot\n1\n2\n10");
+  const [copy] = await relistInNewAuction(lots);
+  await api.auction.delete({ id: copy.auctionId });
+  expect(await relistInNewAuction(lots)).toHaveLength(3);
+});

@@ -9,15 +9,22 @@ import {
 import { createThreadTask } from "@/api/threads/thread-task";
 
 import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from "./headers";
+import type { Worksheet } from "./xlsx-thread";
 
 /** `rowNumber` is one-based, as a spreadsheet shows it. */
 export type TableRow = { rowNumber: number; cells: string[] };
+
+type FileContent = {
+  rows: TableRow[];
+  /** A workbook's non-empty sheets; `rows` are those of the first. Empty for a text file. */
+  sheetNames: string[];
+};
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const ZIP_SIGNATURE = "504b0304";
 const LEGACY_EXCEL_SIGNATURE = "d0cf11e0";
 
-const readWorkbook = createThreadTask<Uint8Array, string[][]>(
+const readWorkbook = createThreadTask<Uint8Array, Worksheet[]>(
   new URL("./xlsx-thread.ts", import.meta.url),
   1,
 );
@@ -97,18 +104,22 @@ function parseDelimitedText(text: string): TableRow[] {
 export async function readRows(
   bytes: Buffer,
   encoding: Encoding = "utf-8",
-): Promise<TableRow[]> {
+): Promise<FileContent> {
   const signature = bytes.toString("hex", 0, 4);
   if (signature !== ZIP_SIGNATURE && signature !== LEGACY_EXCEL_SIGNATURE)
-    return parseDelimitedText(decodeText(bytes, encoding));
+    return {
+      rows: parseDelimitedText(decodeText(bytes, encoding)),
+      sheetNames: [],
+    };
 
-  const sheetRows = await readWorkbook(bytes).catch(() => {
+  const sheets = await readWorkbook(bytes).catch(() => {
     throw createApiError(
       "BAD_REQUEST",
       "This workbook cannot be read. Save it as XLSX or CSV, without a password.",
     );
   });
-  return sheetRows
+  const rows = (sheets[0]?.rows ?? [])
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .filter(hasContent);
+  return { rows, sheetNames: sheets.map(sheet => sheet.name) };
 }

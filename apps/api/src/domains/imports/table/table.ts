@@ -22,6 +22,7 @@ export type ImportTable = {
   headers: string[];
   mapping: ColumnMapping;
   rows: TableRow[];
+  sheetNames: string[];
 };
 
 /** Returns -1 if the file has no header row. */
@@ -53,7 +54,7 @@ export async function readTable(
     columns,
   }: Pick<ImportRequest, "platform" | "type" | "encoding" | "columns">,
 ): Promise<ImportTable> {
-  const allRows = await readRows(bytes, encoding);
+  const { rows: allRows, sheetNames } = await readRows(bytes, encoding);
   const headerIndex = findHeaderIndex(allRows);
   const rows = allRows.slice(headerIndex + 1);
   if (rows.length === 0)
@@ -76,5 +77,6 @@ export async function readTable(
       ? headers.map((_header, index) => columns[index] ?? null)
       : matchHeaders(headers, type),
     rows,
+    sheetNames,
   };
 }

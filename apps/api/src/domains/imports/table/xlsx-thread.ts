@@ -1,4 +1,6 @@
-import { readSheet } from "read-excel-file/node";
+import readXlsxFile from "read-excel-file/node";
+
+export type Worksheet = { name: string; rows: string[][] };
 
 /** Excel displays 15 significant digits; further ones are floating-point noise. */
 const SIGNIFICANT_DIGITS = 15;
@@ -10,10 +12,15 @@ function formatCell(value: unknown): string {
   return String(value ?? "");
 }
 
-/** Reads the first sheet of an XLSX workbook as text. */
+/** Reads the non-empty sheets of an XLSX workbook as text. */
 export default async function readWorkbook(
   bytes: Uint8Array,
-): Promise<string[][]> {
-  const rows = await readSheet(Buffer.from(bytes));
-  return rows.map(row => row.map(formatCell));
+): Promise<Worksheet[]> {
+  const sheets = await readXlsxFile(Buffer.from(bytes));
+  return sheets
+    .filter(({ data }) => data.length > 0)
+    .map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map(row => row.map(formatCell)),
+    }));
 }
