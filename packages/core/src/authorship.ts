@@ -28,6 +28,24 @@ export function listStatedFacts(lot: Lot): string[] {
   return facts;
 }
 
+/** Records the model's text of `editedFields`, so that its claims stay attributable. */
+function recordEditedDrafts(
+  lot: Lot,
+  editedFields: AiTextField[],
+): Lot["aiPreviousText"] {
+  const draftFields = editedFields.filter(field =>
+    lot.aiFields.includes(field),
+  );
+  if (draftFields.length === 0) return lot.aiPreviousText;
+  return {
+    ...(lot.aiPreviousText ?? { title: "", description: "", aiFields: [] }),
+    editedDrafts: {
+      ...lot.aiPreviousText?.editedDrafts,
+      ...Object.fromEntries(draftFields.map(field => [field, lot[field]])),
+    },
+  };
+}
+
 /**
  * Returns the fields that follow from a person applying `patch`: edited text
  * becomes theirs, and approval is cleared unless `patch` sets it.
@@ -42,6 +60,7 @@ export function deriveAuthorshipPatch(
   if (editedFields.length === 0) return {};
   return {
     aiFields: lot.aiFields.filter(field => !editedFields.includes(field)),
+    aiPreviousText: recordEditedDrafts(lot, editedFields),
     isApproved: patch.isApproved ?? false,
   };
 }

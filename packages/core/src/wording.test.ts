@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 
-import { findUnsupportedClaims } from "./wording";
+import { deriveAuthorshipPatch } from "./authorship";
+import { LOT_DEFAULTS } from "./entities/lot";
+import { findLotClaims, findUnsupportedClaims } from "./wording";
 
 function listFlaggedWords(aiText, statedText) {
   return findUnsupportedClaims(aiText, statedText).map(claim => claim.words);
@@ -47,4 +49,35 @@ test.each([
   ["14 inches", "12 inches"],
 ])("flags %j although a person stated %j", (aiText, statedText) => {
   expect(listFlaggedWords(aiText, statedText)).toEqual([aiText]);
+});
+
+/** Applies `titles` in order as a person's edits of an AI-written title. */
+function listFlaggedWordsAfterEdits(...titles) {
+  let lot = {
+    ...LOT_DEFAULTS,
+    title: "Antique Ivory Fgure",
+    aiFields: ["title"],
+  };
+  for (const title of titles)
+    lot = { ...lot, title, ...deriveAuthorshipPatch(lot, { title }) };
+  return findLotClaims(lot).map(claim => claim.words);
+}
+
+test("the model's claims stay flagged through edits to other words", () => {
+  expect(
+    listFlaggedWordsAfterEdits(
+      "Antique Ivory Figure",
+      "Antique Ivory Figurine",
+    ),
+  ).toEqual(["Ivory", "Antique"]);
+});
+
+test("qualifying one claim leaves the other flagged", () => {
+  expect(listFlaggedWordsAfterEdits("Antique Faux Ivory Figure")).toEqual([
+    "Antique",
+  ]);
+});
+
+test("a claim that a person adds to the model's text passes", () => {
+  expect(listFlaggedWordsAfterEdits("Jade Figure")).toEqual([]);
 });

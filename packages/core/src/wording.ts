@@ -1,5 +1,5 @@
-import { listStatedFacts } from "./authorship";
-import type { Lot } from "./entities/lot";
+import { listStatedFacts, listUserWrittenFields } from "./authorship";
+import type { AiTextField, Lot } from "./entities/lot";
 
 export type Claim = { words: string; reason: string };
 
@@ -112,13 +112,44 @@ export function findUnsupportedClaims(
   return [...claimsByWords.values()];
 }
 
-/** Checks `aiTexts`, by default the lot's AI-written fields, against its stated facts. */
-export function findLotClaims(
-  lot: Lot,
-  aiTexts: string[] = lot.aiFields.map(field => lot[field]),
-): Claim[] {
+/** Lists the claims of the model's draft that remain in `field` after a person edited it. */
+function listInheritedClaims(lot: Lot, field: AiTextField): Claim[] {
+  const draft = lot.aiPreviousText?.editedDrafts?.[field];
+  if (!draft) return [];
+  const addedWords = findUnsupportedClaims(lot[field], draft).map(
+    claim => claim.words,
+  );
+  return findUnsupportedClaims(lot[field]).filter(
+    claim => !addedWords.includes(claim.words),
+  );
+}
+
+function removeClaims(text: string, claims: Claim[]): string {
+  const claimWords = new Set(claims.map(claim => claim.words.toLowerCase()));
+  return CLAIM_RULES.reduce(
+    (result, { pattern }) =>
+      result.replace(pattern, words =>
+        claimWords.has(words.toLowerCase()) ? "" : words,
+      ),
+    text,
+  );
+}
+
+/**
+ * Checks `aiTexts` against the lot's stated facts. The default is its AI-written
+ * fields and the model's claims that remain in edited ones, which are not stated facts.
+ */
+export function findLotClaims(lot: Lot, aiTexts?: string[]): Claim[] {
+  const modelTexts = lot.aiFields.map(field => lot[field]);
+  const statedLot = { ...lot };
+  for (const field of listUserWrittenFields(lot)) {
+    const claims = listInheritedClaims(lot, field);
+    if (claims.length === 0) continue;
+    modelTexts.push(...claims.map(claim => claim.words));
+    statedLot[field] = removeClaims(lot[field], claims);
+  }
   return findUnsupportedClaims(
-    aiTexts.join(";\n"),
-    listStatedFacts(lot).join("\n"),
+    (aiTexts ?? modelTexts).join(";\n"),
+    listStatedFacts(statedLot).join("\n"),
   );
 }

@@ -70,7 +70,11 @@ export const lotSchema = syncedRowSchema.extend({
   aiSuggestion: catalogTextSchema.nullable(),
   /** The text that the last AI write replaced, with its authorship. */
   aiPreviousText: catalogTextSchema
-    .extend({ aiFields: z.array(z.enum(AI_TEXT_FIELDS)) })
+    .extend({
+      aiFields: z.array(z.enum(AI_TEXT_FIELDS)),
+      /** The model's text of each field that a person later edited. */
+      editedDrafts: catalogTextSchema.partial().optional(),
+    })
     .nullable(),
   /** A person's correction for the model. It counts as a stated fact. */
   aiHint: z.string(),

@@ -30,8 +30,9 @@ export function getTextSnapshot({
   title,
   description,
   aiFields,
+  aiPreviousText,
 }: Lot): Lot["aiPreviousText"] {
-  return { title, description, aiFields };
+  return { ...aiPreviousText, title, description, aiFields };
 }
 
 /** Builds the patch that stores `answer`, as the lot's text or as a suggestion. */

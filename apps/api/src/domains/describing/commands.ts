@@ -135,8 +135,11 @@ export async function restoreLotText(
   const { lot } = await getWritableLot(writer, lotId);
   if (!lot.aiPreviousText)
     throw createApiError("BAD_REQUEST", "This lot has no earlier text");
+  const { title, description, aiFields } = lot.aiPreviousText;
   return writer.updateRow("lot", lot, {
-    ...lot.aiPreviousText,
+    title,
+    description,
+    aiFields,
     aiPreviousText: getTextSnapshot(lot),
     isApproved: false,
   });
