@@ -173,6 +173,26 @@ test("dragging a photo in the strip reorders the lot", async ({
     .toBe(secondPhoto.id);
 });
 
+test("the strip scrolls while a dragged photo is at its edge @phone", async ({
+  admin,
+  openDevice,
+}) => {
+  const lot = await createTestLot(admin);
+  const firstPhoto = await uploadTestPhoto(admin, lot.id);
+  for (let count = 1; count < 8; count++) await uploadTestPhoto(admin, lot.id);
+  const page = await openDevice(admin, getLotPath(lot));
+  const start = await getPoint(getButton(page, "Photo 1"), 0.3, 0.6);
+
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width - 10, start.y, { steps: 6 });
+  await expect(getButton(page, "Add photos")).toBeInViewport({ ratio: 0.9 });
+  await page.mouse.up();
+  await expect
+    .poll(async () => (await listPhotos(admin, lot)).at(-1).id)
+    .toBe(firstPhoto.id);
+});
+
 test("the Photos view rotates and moves a selection @desktop", async ({
   admin,
   openDevice,

@@ -13,18 +13,13 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { clampValue } from "@lotwright/core/crop/frame";
 import { composeDragGesture } from "@/lib/device/drag-gesture";
 import { playHapticTick } from "@/lib/device/haptics";
 import { useTouchScrollLock } from "@/lib/device/use-touch-scroll-lock";
 
-const SHIFT_DURATION_MS = 150;
+import { type DragState, getDragPosition } from "./strip-drag";
 
-export type DragState = {
-  sourceIndex: number;
-  targetIndex: number;
-  offset: number;
-};
+const SHIFT_DURATION_MS = 150;
 
 type SortableItemProps = {
   index: number;
@@ -59,23 +54,21 @@ export function SortableItem({
       .onBegin(() => hasDragStarted.set(false))
       .onStart(() => {
         hasDragStarted.set(true);
-        drag.set({ sourceIndex: index, targetIndex: index, offset: 0 });
+        drag.set({ sourceIndex: index, translation: 0, scrollDistance: 0 });
         scheduleOnRN(playHapticTick);
       })
       .onUpdate(({ translationX }) => {
-        const offset = clampValue(
-          translationX,
-          -index * stride,
-          (itemCount - 1 - index) * stride,
-        );
+        const scrollDistance = drag.get()?.scrollDistance ?? 0;
         drag.set({
           sourceIndex: index,
-          targetIndex: index + Math.round(offset / stride),
-          offset,
+          translation: translationX,
+          scrollDistance,
         });
       })
       .onEnd((_event, isCompleted) => {
-        const targetIndex = drag.get()?.targetIndex ?? index;
+        const state = drag.get();
+        if (!state) return;
+        const { targetIndex } = getDragPosition(state, itemCount, stride);
         if (isCompleted && targetIndex !== index)
           scheduleOnRN(onDrop, targetIndex);
         else drag.set(null);
@@ -88,7 +81,8 @@ export function SortableItem({
     const state = drag.get();
     if (!state)
       return { zIndex: 0, opacity: 1, transform: [{ translateX: 0 }] };
-    const { sourceIndex, targetIndex, offset } = state;
+    const { sourceIndex } = state;
+    const { offset, targetIndex } = getDragPosition(state, itemCount, stride);
     if (sourceIndex === index)
       return { zIndex: 1, opacity: 0.8, transform: [{ translateX: offset }] };
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
+import { Pressable, View } from "react-native";
+import Animated, { useSharedValue } from "react-native-reanimated";
 
 import { Badge, type BadgeProps } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
@@ -9,7 +9,9 @@ import type { EditableImage } from "@/lib/photos/editable-image";
 import { useLayout } from "@/lib/theme/use-layout";
 
 import { PhotoImage } from "./photo-image";
-import { type DragState, SortableItem } from "./sortable-item";
+import { SortableItem } from "./sortable-item";
+import type { DragState } from "./strip-drag";
+import { useDragAutoScroll } from "./use-drag-auto-scroll";
 
 const TILE_GAP = 8;
 const TILE_EDGES = { phone: 88, tablet: 160, desktop: 160 };
@@ -66,6 +68,8 @@ export function SortableStrip<Image extends EditableImage>({
 }: SortableStripProps<Image>): ReactNode {
   const tileEdge = TILE_EDGES[useLayout()];
   const drag = useSharedValue<DragState | null>(null);
+  const stride = tileEdge + TILE_GAP;
+  const autoScrollProps = useDragAutoScroll(drag, stride);
 
   function listActions(image: Image, index: number): (Action | false)[] {
     const { id } = image;
@@ -130,9 +134,10 @@ export function SortableStrip<Image extends EditableImage>({
   }
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       horizontal
-      className="shrink-0 grow-0"
+      {...autoScrollProps}
+      style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{ gap: TILE_GAP }}
     >
       {images.map((image, index) => (
@@ -140,7 +145,7 @@ export function SortableStrip<Image extends EditableImage>({
           key={image.id}
           index={index}
           itemCount={images.length}
-          stride={tileEdge + TILE_GAP}
+          stride={stride}
           drag={drag}
           isEnabled={!isReadOnly && images.length > 1}
           onDrop={targetIndex => {
@@ -152,6 +157,6 @@ export function SortableStrip<Image extends EditableImage>({
         </SortableItem>
       ))}
       {children}
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
