@@ -21,6 +21,7 @@ async function openVoiceBatch(admin, openDevice, contextOptions) {
 }
 
 async function typeLine(page, text) {
+  await pressButton(page, "Type instead");
   await getField(page, "Type a line").fill(text);
   await pressButton(page, "Add line");
 }

@@ -9,6 +9,7 @@ beforeEach(() => AsyncStorage.clear());
 
 test("a typed line becomes a row that names the lot it updates", async () => {
   await renderApp("auction/auction-1/voice");
+  await pressButton("Type instead");
   await userEvent.paste(
     await screen.findByLabelText("Type a line"),
     "Lot 1, sled",

@@ -19,6 +19,7 @@ function listDetailLabels(
   currency: Currency,
 ): string[] {
   const startingBid = parseAmount(fields.startingBid ?? "");
+  const reserve = parseAmount(fields.reserve ?? "");
   const estimate = formatEstimate(
     {
       estimateLow: parseAmount(fields.estimateLow ?? ""),
@@ -30,6 +31,7 @@ function listDetailLabels(
     Quantity: fields.quantity,
     Estimate: estimate,
     "Starting bid": startingBid && formatAmount(startingBid, currency),
+    Reserve: reserve && formatAmount(reserve, currency),
     Size: fields.dimensions,
     Consigner: fields.consigner,
     Location: fields.location,

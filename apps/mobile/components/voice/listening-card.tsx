@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
 
 import { SILENCE_LEVEL } from "@lotwright/core/audio/pcm";
 import { BrandGradient } from "@/components/brand/brand-gradient";
 import { Text } from "@/components/ui/text";
+import { mergeClasses } from "@/lib/class-names";
 import {
   LEVEL_COUNT,
   type Recorder,
@@ -13,6 +14,9 @@ import {
 } from "@/lib/voice/recorder";
 import type { VoiceBatch } from "@/lib/voice/voice-batch";
 
+/** In a shorter window, the meter shares the status line to leave room for rows. */
+const COMPACT_WINDOW_HEIGHT = 800;
+const COMPACT_BAR_COUNT = 12;
 const METER_HEIGHT = 40;
 const BAR_WIDTH = 4;
 const BAR_SPACING = 9;
@@ -27,17 +31,23 @@ function buildBarPath(index: number, level = 0): string {
   return `M${(index + 0.5) * BAR_SPACING} ${(METER_HEIGHT - length) / 2}v${length}`;
 }
 
-function LevelMeter({ recorder }: { recorder: Recorder }): ReactNode {
+function LevelMeter({
+  recorder,
+  barCount = LEVEL_COUNT,
+}: {
+  recorder: Recorder;
+  barCount?: number;
+}): ReactNode {
   const levels = useStore(recorder.store, state => state.levels);
-  const barPaths = Array.from({ length: LEVEL_COUNT }, (_bar, index) =>
-    buildBarPath(index, levels.at(index - LEVEL_COUNT)),
+  const barPaths = Array.from({ length: barCount }, (_bar, index) =>
+    buildBarPath(index, levels.at(index - barCount)),
   );
   return (
     <Svg
       aria-hidden
       width="100%"
       height={METER_HEIGHT}
-      viewBox={`0 0 ${LEVEL_COUNT * BAR_SPACING} ${METER_HEIGHT}`}
+      viewBox={`0 0 ${barCount * BAR_SPACING} ${METER_HEIGHT}`}
     >
       <Path
         d={barPaths.join("")}
@@ -83,19 +93,32 @@ export function ListeningCard({
   const statusText = useStore(recorder.store, state =>
     formatStatus(state, isPaused),
   );
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 
   return (
-    <View className="gap-2.5 overflow-hidden rounded-2xl p-4">
+    <View
+      className={mergeClasses(
+        "overflow-hidden rounded-2xl px-4",
+        isCompact ? "pt-1.5 pb-3" : "gap-2.5 py-4",
+      )}
+    >
       <BrandGradient />
       <View className="flex-row items-center gap-2">
         <Text variant="label" className="flex-1 text-white tabular-nums">
           {statusText}
         </Text>
+        {isCompact && (
+          <View className="w-1/4">
+            <LevelMeter recorder={recorder} barCount={COMPACT_BAR_COUNT} />
+          </View>
+        )}
         {children}
       </View>
-      <View>
-        <LevelMeter recorder={recorder} />
-      </View>
+      {!isCompact && (
+        <View>
+          <LevelMeter recorder={recorder} />
+        </View>
+      )}
       <Text numberOfLines={2} className="text-center text-white">
         {lastText ? `“${lastText}”` : `Try “${example}”`}
       </Text>

@@ -3,10 +3,15 @@ import { type ReactNode, useState } from "react";
 import { IconButton } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 
-type TypedLineFieldProps = { label: string; onSubmit: (text: string) => void };
+type TypedLineFieldProps = {
+  label: string;
+  autoFocus?: boolean;
+  onSubmit: (text: string) => void;
+};
 
 export function TypedLineField({
   label,
+  autoFocus,
   onSubmit,
 }: TypedLineFieldProps): ReactNode {
   const [text, setText] = useState("");
@@ -21,6 +26,7 @@ export function TypedLineField({
   return (
     <TextField
       label={label}
+      autoFocus={autoFocus}
       placeholder="Just as you would say it"
       value={text}
       onChangeText={setText}

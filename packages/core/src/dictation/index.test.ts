@@ -41,6 +41,8 @@ test.each([
   ["Lot3, gate.|With posts.", ["3 gate with posts"]],
   ["Lot 3.|Winchester 94 rifle.", ["3 Winchester 94 rifle"]],
   ["lot 3 gate pause|hello|resume next sled", ["3 gate", "4 sled"]],
+  ["Lot 3, gate|#9 sled", ["3 gate", "9 sled"]],
+  ["Lot 3, gate|New lot, sled", ["3 gate", "4 sled"]],
   ["Sled.", ["50 Sled"]],
   ["Next, sled.", ["50 sled"]],
   ["Lot number.|Nine, sled.", ["9 sled"]],
@@ -86,6 +88,9 @@ test.each([
   "deck with pause button",
   "truck with clean title",
   "grand piano",
+  "bakery sign, est. 1895",
+  "generator, electric start 5000 watt",
+  "Federal Reserve 1934 note",
   ".22 caliber rifle",
   "5-gallon crock (cracked)",
 ])("retains %j as a title", title => {
@@ -108,6 +113,7 @@ test.each([
   ["lot 3 gate|black four sled", ["3 gate", "4? sled"]],
   ["lot 3 gate|lots of red sled", ["3? gate lots of red sled"]],
   ["Lot 3, gate, estimate 40.|To 60.", ["3? gate to 60"]],
+  ["Lot 3, gate, quantity 2, make that 4", ["3? gate make that 4"]],
   ["Lot ate, sled", ["8? sled"]],
   ["lot thirty for, sled", ["34? sled"]],
   ["lot 9 a sled", ["9? a sled"]],
@@ -138,6 +144,19 @@ test("a doubt states both readings", () => {
 });
 
 test.each([
+  ["reserve 500", { reserve: "500" }],
+  ["start $25", { startingBid: "25" }],
+  ["start the bidding at fifty", { startingBid: "50" }],
+  ["est. $100-$150", { estimateLow: "100", estimateHigh: "150" }],
+  [
+    "low estimate 100, high estimate 200",
+    { estimateLow: "100", estimateHigh: "200" },
+  ],
+  ["8' x 10'", { dimensions: "8 ft by 10 ft" }],
+  ["dims 60W x 30D x 29H", { dimensions: "60W by 30D by 29H" }],
+  ["42 inches wide, 18 deep", { dimensions: "42 inches wide by 18 deep" }],
+  ["measures 12 inches across", { dimensions: "12 inches across" }],
+  ["cond good, loc barn", { condition: "good", location: "barn" }],
   ["quantity of twelve", { quantity: 12 }],
   ["estimate $2,000-$2,500", { estimateLow: "2000", estimateHigh: "2500" }],
   [

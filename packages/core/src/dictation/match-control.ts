@@ -27,6 +27,8 @@ const SCRATCH_PHRASES = [
   "cancel that",
   "undo that",
 ];
+const NEW_LOT_PHRASES = ["new lot", "moving on"];
+const CORRECTION_PHRASES = ["make that", "change that", "i mean", "never mind"];
 const PAUSE_PHRASES = ["pause dictation", "pause recording", "pause"];
 
 function createNextMatch(endIndex: number, doubt?: Doubt): Match<Command> {
@@ -60,11 +62,21 @@ function matchNextNoun(tokens: Token[], index: number): Match<Command> | null {
   return isTitleStart ? null : createNextMatch(endIndex);
 }
 
+/** Matches a synonym of "next" that is a whole clause. */
+function matchNewLot(tokens: Token[], index: number): Match<Command> | null {
+  const endIndex = matchPhrase(tokens, index, NEW_LOT_PHRASES);
+  return endIndex !== null &&
+    isClauseBoundary(tokens, index) &&
+    isClauseBoundary(tokens, endIndex)
+    ? createNextMatch(endIndex)
+    : null;
+}
+
 export function matchNext(
   tokens: Token[],
   index: number,
 ): Match<Command> | null {
-  if (getWord(tokens, index) !== "next") return null;
+  if (getWord(tokens, index) !== "next") return matchNewLot(tokens, index);
   const endIndex = index + 1;
   const isClauseEnd = isClauseBoundary(tokens, endIndex);
   const nounMatch = isClauseEnd ? null : matchNextNoun(tokens, endIndex);
@@ -112,6 +124,18 @@ export function matchScratch(
   // "Deep scratch that runs across" must not delete anything.
   const text = getSourceText(tokens, index, endIndex);
   const doubt = { question: `Heard “${text}”. Is it part of the text?` };
+  return { value: { type: "text", text, doubt }, endIndex };
+}
+
+/** Matches a spoken correction. It stays as text with a doubt, since its target is unknown. */
+export function matchCorrection(
+  tokens: Token[],
+  index: number,
+): Match<Command> | null {
+  const endIndex = matchPhrase(tokens, index, CORRECTION_PHRASES);
+  if (endIndex === null) return null;
+  const text = getSourceText(tokens, index, endIndex);
+  const doubt = { question: `Heard “${text}”. Is this row right?` };
   return { value: { type: "text", text, doubt }, endIndex };
 }
 

@@ -1,4 +1,5 @@
-import { listIntegerMatches, listNumberMatches, SCALE_VALUES } from "./numbers";
+import { formatDecimal, inferSharedScale, matchAmount } from "./amounts";
+import { listIntegerMatches } from "./numbers";
 import {
   createWordSet,
   getSourceText,
@@ -18,6 +19,8 @@ const ESTIMATE_PHRASES = [
   "estimate",
   "estimated",
   "estimates",
+  "valued at",
+  "est",
 ];
 const STARTING_BID_PHRASES = [
   "starting bid",
@@ -32,52 +35,28 @@ const STARTING_BID_PHRASES = [
   "opening at",
   "open at",
   "minimum bid",
+  "min bid",
+  "opens at",
+  "open it at",
+  "start bidding",
+  "start the bidding",
+  "open bidding",
+  "open the bidding",
 ];
-const VALUE_LEAD_WORDS = createWordSet("is of at about around from between");
-const CURRENCY_WORDS = createWordSet("dollar dollars bucks pounds euro euros");
-
-type AmountMatch = Match<number> & {
-  /** The value of a final scale word, as in "three hundred". */
-  scale?: number;
-  isAmbiguous: boolean;
+const PRICE_FIELDS = [
+  "startingBid",
+  "reserve",
+  "estimateLow",
+  "estimateHigh",
+] as const;
+/** Labels that also occur in titles, so they count only at the start of a phrase. */
+const PRICE_LABELS = {
+  startingBid: ["start", "starting", "opening"],
+  reserve: ["reserve price", "reserve", "with a reserve"],
+  estimateLow: ["low estimate", "estimate low"],
+  estimateHigh: ["high estimate", "estimate high"],
 };
-
-function matchAmount(tokens: Token[], index: number): AmountMatch | null {
-  const word = getWord(tokens, index);
-  if (/^\d+(\.\d)?k$/.test(word)) {
-    const value = Number.parseFloat(word) * 1000;
-    return { value, endIndex: index + 1, scale: 1000, isAmbiguous: false };
-  }
-  const [number] = listNumberMatches(tokens, index);
-  if (!number) return null;
-
-  const endIndex = skipWords(tokens, number.endIndex, CURRENCY_WORDS);
-  const [cents] = listIntegerMatches(
-    tokens,
-    matchPhrase(tokens, endIndex, ["and"]) ?? endIndex,
-  );
-  if (cents && getWord(tokens, cents.endIndex) === "cents") {
-    const value = number.value + cents.value / 100;
-    return { value, endIndex: cents.endIndex + 1, isAmbiguous: false };
-  }
-  if (getWord(tokens, endIndex) === "cents")
-    return {
-      value: number.value / 100,
-      endIndex: endIndex + 1,
-      isAmbiguous: false,
-    };
-  return {
-    value: number.value,
-    endIndex,
-    scale: SCALE_VALUES.get(getWord(tokens, number.endIndex - 1)),
-    // "Twelve fifty" is 1,250 or 12.50.
-    isAmbiguous: !number.isCardinal && number.value >= 1000,
-  };
-}
-
-function formatDecimal(value: number): string {
-  return value.toFixed(Number.isInteger(value) ? 0 : 2);
-}
+const VALUE_LEAD_WORDS = createWordSet("is of at about around from between");
 
 /** Adds a doubt if the values are ambiguous or run on into other words. */
 function createValuesMatch(
@@ -140,14 +119,27 @@ export function matchStartingBid(
   );
 }
 
-/** Returns the scale that `low` omits in "two to three hundred" or "2-300". */
-function inferSharedScale(low: AmountMatch, high: AmountMatch): number {
-  if (low.scale) return 1;
-  const scale = [high.scale ?? 1, 1000, 100].find(candidate => {
-    const ratio = high.value / (low.value * candidate);
-    return ratio > 1 && ratio <= 5;
-  });
-  return scale ?? 1;
+/** Matches a phrase that is only a label and an amount: "reserve 500", "start $25". */
+export function matchLabeledPrice(
+  tokens: Token[],
+  index: number,
+): Match<Command> | null {
+  if (!isPhraseBoundary(tokens, index)) return null;
+  for (const field of PRICE_FIELDS) {
+    const valueIndex = findValueIndex(tokens, index, PRICE_LABELS[field]);
+    const amount = valueIndex === null ? null : matchAmount(tokens, valueIndex);
+    if (!amount || !isPhraseBoundary(tokens, amount.endIndex)) continue;
+    const value = { [field]: formatDecimal(amount.value) };
+    // Inside a clause, the label may be text: "Special Reserve 1998".
+    const isAmbiguous = amount.isAmbiguous || !isClauseBoundary(tokens, index);
+    return createValuesMatch(
+      tokens,
+      index,
+      { value, endIndex: amount.endIndex },
+      isAmbiguous,
+    );
+  }
+  return null;
 }
 
 export function matchEstimate(
@@ -172,6 +164,8 @@ export function matchEstimate(
     ]) ?? (isAdjacent ? low.endIndex : null);
   const high =
     (highIndex === null ? null : matchAmount(tokens, highIndex)) ?? low;
+  // Without a range, "est. 1895" is a founding year.
+  if (high === low && getWord(tokens, index) === "est") return null;
 
   const scale = inferSharedScale(low, high);
   const lowValue = low.value * scale;

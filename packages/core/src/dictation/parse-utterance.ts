@@ -1,13 +1,16 @@
 import {
   findResume,
+  matchCorrection,
   matchNext,
   matchPause,
   matchScratch,
 } from "./match-control";
-import { matchDimensions, matchFieldLabel } from "./match-fields";
+import { matchDimensions } from "./match-dimensions";
+import { matchFieldLabel } from "./match-fields";
 import { matchLot, matchProbableLot } from "./match-lot";
 import {
   matchEstimate,
+  matchLabeledPrice,
   matchMissingValue,
   matchQuantity,
   matchStartingBid,
@@ -25,10 +28,12 @@ import type { Command, Dictation } from "./types";
 /** In order of precedence. */
 const MATCHERS = [
   matchScratch,
+  matchCorrection,
   matchPause,
   matchNext,
   matchLot,
   matchQuantity,
+  matchLabeledPrice,
   matchEstimate,
   matchStartingBid,
   matchDimensions,
@@ -106,7 +111,13 @@ export function parseUtterance(
   text: string,
   dictation: Dictation,
 ): ParsedUtterance {
-  const tokens = tokenizeUtterance(text);
+  // A typed "#15" is a lot number, unless a command awaits text such as "#8 skillet".
+  const isTextExpected = ["lot", "next", "field"].includes(
+    dictation.lastCommand?.type ?? "",
+  );
+  const tokens = tokenizeUtterance(
+    isTextExpected ? text : text.replace(/^#(?=\d)/, "Lot "),
+  );
   const commands: Command[] = [];
   const pausedTexts: string[] = [];
   let { isPaused } = dictation;

@@ -58,7 +58,7 @@ export function getPreviousWord(tokens: Token[], index: number): string {
 const COMMAND_KEYWORDS = createWordSet(
   `lot next quantity estimate estimated starting opening condition description
   dimensions measures measuring consigner consignor consigned location located
-  scratch pause`,
+  reserve scratch pause`,
 );
 
 /** Also true before a keyword, since a transcript may have no punctuation. */

@@ -13,6 +13,7 @@ export type DictatedFields = Partial<Record<TextField, string>> & {
   estimateLow?: string;
   estimateHigh?: string;
   startingBid?: string;
+  reserve?: string;
 };
 
 /** The second reading of an ambiguous phrase. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -7,7 +7,7 @@ import { formatCount } from "@lotwright/core/text";
 import { ActionBar, Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { LotTag } from "@/components/lots/lot-tag";
-import { Button } from "@/components/ui/button";
+import { Button, IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { ListeningCard } from "@/components/voice/listening-card";
 import {
@@ -18,6 +18,7 @@ import { TypedLineField } from "@/components/voice/typed-line-field";
 import { VoiceNotices } from "@/components/voice/voice-notices";
 import { getNextLotNumber } from "@/lib/catalog/lot-actions";
 import { useReplica } from "@/lib/sync/hooks";
+import { useLayout } from "@/lib/theme/use-layout";
 import { alignSequence } from "@/lib/voice/batch-state";
 import { useRecorder } from "@/lib/voice/use-recorder";
 import { useVoiceBatch } from "@/lib/voice/use-voice-batch";
@@ -34,6 +35,8 @@ export function BatchView({ auctionId }: { auctionId: string }): ReactNode {
   const dictation = useStore(batch.store, state => state.dictation);
   const nextLotNumber = useReplica(() => Number(getNextLotNumber(auctionId)));
   const review = useRowReview(auctionId, batch);
+  const isPhone = useLayout() === "phone";
+  const [isTyping, setIsTyping] = useState(false);
   const selectedCount = review.reviewedRows.filter(
     row => row.isSelected,
   ).length;
@@ -41,6 +44,13 @@ export function BatchView({ auctionId }: { auctionId: string }): ReactNode {
   return (
     <Screen className="max-w-3xl">
       <ScreenHeader title="Voice batch">
+        {isPhone && (
+          <IconButton
+            icon={isTyping ? "keyboard-off" : "keyboard"}
+            label={isTyping ? "Stop typing" : "Type instead"}
+            onPress={() => setIsTyping(!isTyping)}
+          />
+        )}
         <HelpButton />
       </ScreenHeader>
       <View className="px-4 pb-3 tablet:px-6">
@@ -70,10 +80,13 @@ export function BatchView({ auctionId }: { auctionId: string }): ReactNode {
         />
         <VoiceNotices batch={batch} recorder={recorder} />
         <RecordingModeControl recorder={recorder} />
-        <TypedLineField
-          label="Type a line"
-          onSubmit={text => batch.addText(text)}
-        />
+        {(isTyping || !isPhone) && (
+          <TypedLineField
+            label="Type a line"
+            autoFocus={isTyping}
+            onSubmit={text => batch.addText(text)}
+          />
+        )}
       </AutoScrollView>
       <ActionBar className="pt-2 tablet:border-t-0 tablet:bg-transparent">
         <RecordButton recorder={recorder} />

@@ -35,7 +35,7 @@ export function DescribeOffer({
     <Notice
       tone="info"
       icon="sparkles"
-      message={`${formatCount(photographedIds.size, "saved lot has", "saved lots have")} photos. AI can add to what you said.`}
+      message={`${formatCount(photographedIds.size, "confirmed lot has", "confirmed lots have")} photos. AI can add to what you said.`}
       action={
         command.isPending
           ? undefined

@@ -16,6 +16,7 @@ const EXAMPLES_BY_TOPIC = {
   Details: {
     "Estimate two to three hundred": "Low and high estimate",
     "Starting bid 25": "Starting bid",
+    "Reserve 500": "Reserve",
     "42 by 18 by 34 inches": "Dimensions",
     "Condition, one pull missing": "Condition",
     "Description, four drawers": "Description",

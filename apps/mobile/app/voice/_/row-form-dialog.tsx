@@ -103,6 +103,15 @@ export function RowFormDialog({
         />
         <FormTextField
           control={control}
+          name="reserve"
+          label="Reserve"
+          inputMode="decimal"
+          className="flex-1"
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <FormTextField
+          control={control}
           name="estimateLow"
           label="Estimate low"
           inputMode="decimal"

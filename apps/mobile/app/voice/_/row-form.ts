@@ -33,6 +33,7 @@ export const rowFormSchema = lotFieldsSchema
     estimateLow: optionalAmountSchema,
     estimateHigh: optionalAmountSchema,
     startingBid: optionalAmountSchema,
+    reserve: optionalAmountSchema,
   })
   .superRefine((values, context) => {
     const message = getEstimateError(values);
@@ -54,6 +55,7 @@ export function getFormValues({ lotNumber, fields }: DraftRow): RowFormValues {
     estimateLow: "",
     estimateHigh: "",
     startingBid: "",
+    reserve: "",
     ...fields,
     quantity: `${fields.quantity ?? ""}`,
   };
