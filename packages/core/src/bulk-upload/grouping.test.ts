@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { groupPhotos } from "./grouping";
+import { groupPhotos, suggestGroupingMode } from "./grouping";
 
 /** Groups photos given as `{ name: seconds }`. Each name is also the id. */
 function buildGroups(secondsByName, options) {
@@ -136,3 +136,37 @@ test("no adjustment loses or repeats a photo", () => {
     { seed: 7 },
   );
 });
+
+test("descriptive filenames group by item under sequential lot numbers", () => {
+  const secondsByName = {
+    "folding-camera_1.jpg": null,
+    "red-vase_1.jpg": null,
+    "red-vase_2.jpg": null,
+  };
+  expect(describeLots(secondsByName, { mode: "filenames" })).toEqual([
+    "1: folding-camera_1.jpg",
+    "2: red-vase_1.jpg red-vase_2.jpg",
+  ]);
+});
+
+test("a filename without digits adds to the existing lot of that number", () => {
+  const existingPhotoCounts = new Map([["BOX", 1]]);
+  expect(
+    describeLots(
+      { "BOX_2.jpg": null },
+      { mode: "filenames", existingPhotoCounts },
+    ),
+  ).toEqual(["BOX: BOX_2.jpg"]);
+});
+
+test.each([
+  [0, "gap"],
+  [null, "filenames"],
+])(
+  "a descriptive filename with capture time %j suggests %s mode",
+  (capturedAtMs, expected) => {
+    expect(
+      suggestGroupingMode([{ name: "estate_1.jpg", capturedAtMs }], false),
+    ).toBe(expected);
+  },
+);

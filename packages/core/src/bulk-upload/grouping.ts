@@ -24,9 +24,13 @@ export function suggestGroupingMode(
   photos: readonly GroupablePhoto[],
   hasMarkers: boolean,
 ): GroupingMode {
-  const namedCount = photos.filter(
-    photo => parseLotFilename(photo.name)?.position,
-  ).length;
+  const namedCount = photos.filter(({ name, capturedAtMs }) => {
+    const filename = parseLotFilename(name);
+    // Capture times outrank a descriptive name, which a whole shoot may share.
+    return (
+      filename?.position && (filename.isLotNumber || capturedAtMs === null)
+    );
+  }).length;
   if (namedCount > 0 && namedCount >= photos.length / 2) return "filenames";
   return hasMarkers ? "markers" : "gap";
 }
@@ -56,7 +60,7 @@ function compareLotFilenames(
 ): number {
   if (!left || !right) return Number(!left) - Number(!right);
   return (
-    compareLotNumbers(left.lotNumber, right.lotNumber) ||
+    compareLotNumbers(left.baseName, right.baseName) ||
     left.position - right.position
   );
 }
@@ -72,7 +76,7 @@ function isSegmentStart(
   if (photo.startsGroup !== undefined) return photo.startsGroup;
   if (photo.marker) return true;
   if (photo.lotFilename || previous.lotFilename)
-    return photo.lotFilename?.lotNumber !== previous.lotFilename?.lotNumber;
+    return photo.lotFilename?.baseName !== previous.lotFilename?.baseName;
   if (photo.capturedAtMs === null || previous.capturedAtMs === null)
     return photo.capturedAtMs !== previous.capturedAtMs;
   if (mode === "markers" && currentSegment.hasMarker) return false;
@@ -119,12 +123,19 @@ function applyMovesAndRemovals(
   );
 }
 
-function findExplicitLotNumber({ photos }: Segment): string | undefined {
+function findExplicitLotNumber(
+  { photos }: Segment,
+  { existingPhotoCounts }: GroupingOptions,
+): string | undefined {
+  // A manual split asks for a new lot, whatever the filenames say.
+  const filename = photos[0]?.startsGroup ? null : photos[0]?.lotFilename;
+  const namesLot =
+    filename &&
+    (filename.isLotNumber || existingPhotoCounts.has(filename.baseName));
   return (
     photos.find(photo => photo.lotNumber)?.lotNumber ??
     photos.find(photo => photo.marker)?.marker ??
-    // A manual split asks for a new lot, whatever the filenames say.
-    (photos[0]?.startsGroup ? undefined : photos[0]?.lotFilename?.lotNumber)
+    (namesLot ? filename.baseName : undefined)
   );
 }
 
@@ -143,7 +154,7 @@ export function groupPhotos(
   );
   const photosBySegmentId = applyMovesAndRemovals(segments);
   const explicitNumbers = segments.flatMap(
-    segment => findExplicitLotNumber(segment) ?? [],
+    segment => findExplicitLotNumber(segment, options) ?? [],
   );
   const photoCounts = new Map(options.existingPhotoCounts);
   const groups: PhotoGroup[] = [];
@@ -155,7 +166,7 @@ export function groupPhotos(
     const photos = photosBySegmentId.get(segment.id);
     if (!photos) continue;
 
-    const explicitNumber = findExplicitLotNumber(segment);
+    const explicitNumber = findExplicitLotNumber(segment, options);
     const lotNumber =
       explicitNumber ?? findFreeLotNumber(nextLotNumber, explicitNumbers);
     const includedCount = photos.filter(photo => photo.isIncluded).length;

@@ -11,7 +11,11 @@ test.each([
   ["B-7_24.jpg", "B-7", 24],
   ["2024_1.jpg", "2024", 1],
 ])("%s is lot %s, position %i", (filename, lotNumber, position) => {
-  expect(parseLotFilename(filename)).toEqual({ lotNumber, position });
+  expect(parseLotFilename(filename)).toEqual({
+    baseName: lotNumber,
+    isLotNumber: true,
+    position,
+  });
 });
 
 test.each([
@@ -27,4 +31,16 @@ test.each([
   "photo (2).jpg",
 ])("%s names no lot", filename => {
   expect(parseLotFilename(filename)).toBeNull();
+});
+
+test.each([
+  ["red-vase_2.jpg", "RED-VASE"],
+  ["trumpet_2.jpg", "TRUMPET"],
+  ["Folding camera (2).jpg", "FOLDING CAMERA"],
+])("%s has a descriptive base name", (filename, baseName) => {
+  expect(parseLotFilename(filename)).toEqual({
+    baseName,
+    isLotNumber: false,
+    position: 2,
+  });
 });

@@ -9,20 +9,35 @@ const STEM_PATTERNS = [
 const NON_LOT_PATTERNS = [
   /^(19|20)\d{6}/, // 20240105_1
   /^\d{1,4}[.-]\d{1,2}[.-]\d{1,4}/, // 2024-01-05, 5.1.24
-  /^[A-Z]{3,}[ _-]*\(?\d+\)?$/, // IMG_12, photo (2)
+  /^(IMG|IMAGE|DSC[A-Z]?|PHOTO|PIC|PICTURE|SCAN)[ _-]*\(?\d+\)?$/, // IMG_12, photo (2)
   /^(IMG|DSC[A-Z]?|CIMG|PICT|GOPR|P)-?\d{4}/, // DSC01234_1
 ];
 
-/** `position` is 0 if the name has only a lot number. */
-export type LotFilename = { lotNumber: string; position: number };
+/** A word of 3 or more letters and no digit, as in `red-vase`. */
+const DESCRIPTIVE_NAME_PATTERN = /^\D*[A-Z]{3}\D*$/;
 
-/** Parses names such as `12_1.jpg`. Returns null for camera counters and dates. */
+export type LotFilename = {
+  /** What the files of one lot share: a normalized lot number, or an item's name. */
+  baseName: string;
+  isLotNumber: boolean;
+  /** 0 if the filename has only a lot number. */
+  position: number;
+};
+
+/** Parses names such as `12_1.jpg` and `red-vase_2.jpg`. Returns null for camera counters and dates. */
 export function parseLotFilename(filename: string): LotFilename | null {
   const stem = filename.replace(/\.[a-z]+$/i, "").toUpperCase();
   if (NON_LOT_PATTERNS.some(pattern => pattern.test(stem))) return null;
 
   const match = STEM_PATTERNS.map(pattern => pattern.exec(stem)).find(Boolean);
   if (!match) return null;
-  const { data: lotNumber } = lotNumberSchema.safeParse(match[1]);
-  return lotNumber ? { lotNumber, position: Number(match[2] ?? 0) } : null;
+  const [, name = "", position = 0] = match;
+  const { data: lotNumber, success } = lotNumberSchema.safeParse(name);
+  const isDescriptive = DESCRIPTIVE_NAME_PATTERN.test(name);
+  if (!success && !isDescriptive) return null;
+  return {
+    baseName: lotNumber ?? name,
+    isLotNumber: !isDescriptive,
+    position: Number(position),
+  };
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { groupItems } from "@lotwright/core/collections";
 import { formatCount } from "@lotwright/core/text";
 import { Notice } from "@/components/ui/notice";
 import type { UploadDraft } from "@/lib/bulk-upload/upload-draft";
@@ -20,6 +21,17 @@ function formatNames(names: readonly string[]): string {
   return omittedCount > 0
     ? `${listedNames} and ${omittedCount} more`
     : listedNames;
+}
+
+function formatRejectedFiles(
+  files: readonly { name: string; reason: string }[],
+): string {
+  return [...groupItems(files, file => file.reason)]
+    .map(
+      ([reason, group]) =>
+        `${formatNames(group.map(file => file.name))} (${reason})`,
+    )
+    .join("; ");
 }
 
 export function DraftNotices({
@@ -51,7 +63,7 @@ export function DraftNotices({
         <Notice
           tone="danger"
           icon="file-x"
-          message={`Left out: ${formatNames(rejectedFiles.map(({ name, reason }) => `${name} (${reason})`))}`}
+          message={`Left out: ${formatRejectedFiles(rejectedFiles)}`}
           action={{
             label: "Dismiss",
             onPress: () => draft.store.setState({ rejectedFiles: [] }),

@@ -41,7 +41,7 @@ export function planPhotos(
   );
   const namesByLotNumber = groupItems(
     imageNames.toSorted(compareFilenames),
-    name => parseLotFilename(name)?.lotNumber,
+    name => parseLotFilename(name)?.baseName,
   );
   const photosByLotId = groupItems(target.photos, photo => photo.lotId);
   const unmatchedNames = new Set(imageNames);
