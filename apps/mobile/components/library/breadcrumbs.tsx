@@ -5,6 +5,7 @@ import type { Folder } from "@lotwright/core/entities/library";
 import { ROOT_FOLDER_NAME } from "@lotwright/core/library/tree";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { mergeClasses } from "@/lib/class-names";
 
 type BreadcrumbsProps = {
   path: readonly Folder[];
@@ -27,7 +28,10 @@ export function Breadcrumbs({ path, onOpen }: BreadcrumbsProps): ReactNode {
                 role="button"
                 disabled={isCurrent}
                 onPress={() => onOpen(id)}
-                className="min-h-11 min-w-11 max-w-full justify-center rounded-lg active:opacity-70"
+                className={mergeClasses(
+                  "min-h-11 min-w-11 max-w-full justify-center rounded-lg active:opacity-70",
+                  isCurrent && "grow basis-24",
+                )}
               >
                 <Text
                   variant="strong"
