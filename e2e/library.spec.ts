@@ -117,6 +117,31 @@ test("dragging a saved lot onto a folder moves it @desktop", async ({
     .toMatchObject([{ folderId: folder.id }]);
 });
 
+test("an opened folder has no gap between its rows @desktop", async ({
+  admin,
+  openDevice,
+}) => {
+  await admin.api.folder.create({ name: "Tables" });
+  const { id: folderId } = await admin.api.folder.create({ name: "Chairs" });
+  await createTestSavedLot(admin, { title: "Lamp" });
+  for (let count = 0; count < 4; count++)
+    await createTestSavedLot(admin, { title: "Oak chair", folderId });
+  const page = await openDevice(admin, "/library");
+  await pressButton(getContents(page), "Chairs, 4 saved lots");
+
+  const cards = getButton(page, "Oak chair");
+  await expect(cards).toHaveCount(4);
+  await expect(async () => {
+    const boxes = await Promise.all(
+      (await cards.all()).map(card => card.boundingBox()),
+    );
+    const offsets = boxes.map(box => box.y);
+    expect(Math.max(...offsets) - Math.min(...offsets)).toBeLessThan(
+      1.5 * boxes[0].width,
+    );
+  }).toPass({ timeout: 5000 });
+});
+
 test("a library suggestion fills an empty lot @phone", async ({
   admin,
   openDevice,

@@ -1,7 +1,7 @@
 import { AI_TEXT_FIELDS, type AiTextField, type Lot } from "./entities/lot";
 
 /** Lists the non-empty text fields that a person, not the model, last wrote. */
-function listUserWrittenFields(lot: Lot): AiTextField[] {
+export function listUserWrittenFields(lot: Lot): AiTextField[] {
   return AI_TEXT_FIELDS.filter(
     field => lot[field].trim() !== "" && !lot.aiFields.includes(field),
   );

@@ -83,14 +83,16 @@ function ItemGrid({
     }
   }
 
+  const folderNodes = isSearching ? [] : currentNode.children;
+  // FlashList caches layouts by index, so a card at a heading's former index keeps
+  // a full-width height. The key changes whenever the span at any index does.
+  const layoutKey = [columnCount, isGrid, folderNodes.length].join();
+
   return (
     <FlashList
-      key={`${columnCount}-${isGrid}`}
+      key={layoutKey}
       ref={listRef}
-      data={buildItems(
-        isSearching ? [] : currentNode.children,
-        visibleLots.slice(0, lotLimit),
-      )}
+      data={buildItems(folderNodes, visibleLots.slice(0, lotLimit))}
       numColumns={columnCount}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
