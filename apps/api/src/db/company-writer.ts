@@ -131,11 +131,12 @@ export class CompanyWriter extends CompanyReader {
     return updatedRow;
   }
 
-  /** Like `updateRow` for distinct rows, with one statement per chunk. */
+  /** Like `updateRow` for distinct rows, with one statement per chunk. Resolves to the rows in order. */
   async updateRows<Name extends EntityName>(
     entity: Name,
     updates: RowUpdate<Name>[],
-  ): Promise<void> {
+  ): Promise<StoredRow<Name>[]> {
+    const updatedRowsById = new Map<string, StoredRow>();
     for (const chunk of chunkItems(updates, UPDATE_CHUNK_SIZE)) {
       const writtenFields = new Set(["version", "updatedAt", "fieldStamps"]);
       const updatedRows: StoredRow[] = [];
@@ -152,11 +153,13 @@ export class CompanyWriter extends CompanyReader {
         ];
         this.writes.push({ entity, row: updatedRow, scopes, fields });
         updatedRows.push(updatedRow);
+        updatedRowsById.set(row.id, updatedRow);
         for (const field of fields) writtenFields.add(field);
       }
       if (updatedRows.length > 0)
         await this.writeFields(entity, updatedRows, [...writtenFields]);
     }
+    return updates.map(({ row }) => updatedRowsById.get(row.id) ?? row);
   }
 
   /** Turns `row` into a tombstone. Deleting a tombstone changes nothing. */

@@ -38,9 +38,10 @@ async function insertRequests(
     aiBatchId,
     aiHint,
   } as const;
-  const queuedLots: Lot[] = [];
-  for (const lot of lots)
-    queuedLots.push(await writer.updateRow("lot", lot, patch));
+  const queuedLots = await writer.updateRows(
+    "lot",
+    lots.map(row => ({ row, patch })),
+  );
 
   const requests = queuedLots.map(lot => ({
     lotId: lot.id,

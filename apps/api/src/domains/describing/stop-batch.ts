@@ -33,8 +33,11 @@ export async function stopBatch(
   auctionId: string,
 ): Promise<void> {
   const auction = await writer.getRow("auction", auctionId);
-  for (const lot of await deleteBatchRequests(writer, auctionId))
-    await writer.updateRow("lot", lot, { aiStatus: getIdleStatus(lot) });
+  const batchLots = await deleteBatchRequests(writer, auctionId);
+  await writer.updateRows(
+    "lot",
+    batchLots.map(row => ({ row, patch: { aiStatus: getIdleStatus(row) } })),
+  );
   await writer.updateRow("auction", auction, { aiBatch: null });
 }
 
@@ -47,8 +50,11 @@ export async function failBatch(
   const auction = await writer.getRow("auction", auctionId, {
     includeDeleted: true,
   });
-  for (const lot of await deleteBatchRequests(writer, auctionId))
-    await writer.updateRow("lot", lot, { aiStatus: "none" });
+  const batchLots = await deleteBatchRequests(writer, auctionId);
+  await writer.updateRows(
+    "lot",
+    batchLots.map(row => ({ row, patch: { aiStatus: "none" } })),
+  );
   await writer.updateRow("auction", auction, {
     aiBatch: auction.aiBatch && { ...auction.aiBatch, error },
   });
