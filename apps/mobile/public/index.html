@@ -13,6 +13,16 @@
       * { scrollbar-color: hsl(var(--line)) transparent; scrollbar-width: thin; }
       :focus-visible { outline: 2px solid hsl(var(--primary)); outline-offset: 1px; }
     </style>
+    <style id="inactive-screens">
+      /*
+       * React Navigation hides inactive screens with an inline `display: none`.
+       * A FlashList inside one measures its rows as 0 px and mounts all of them.
+       */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
+    </style>
   </head>
   <body>
     <noscript>Lotwright needs JavaScript.</noscript>

@@ -6,7 +6,7 @@ import type { StoredRow } from "@/api/db/entity-tables";
 
 import type { SaleRecord } from "./sale-records";
 
-export function writeResults(
+export async function writeResults(
   writer: CompanyWriter,
   records: SaleRecord[],
 ): Promise<void> {
@@ -22,7 +22,7 @@ export function writeResults(
       patch: { saleResult, hammerPrice: saleResult === "sold" ? total : null },
     });
   }
-  return writer.updateRows("lot", updates);
+  await writer.updateRows("lot", updates);
 }
 
 function getItemKey(item: { lotNumber: string; bidderNumber: string }): string {
