@@ -90,7 +90,6 @@ for (const {
 
     await test.step("import the results", async () => {
       await pressButton(page, /Import results/);
-      await pressButton(page, "Next");
       await chooseFile(page, /Choose a file/, "results", await createResults());
       await confirmImport(page);
     });

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { parseBarcode } from "./barcode";
+import { isSameBarcode, parseBarcode } from "./barcode";
 
 test.each([
   ["978-0-14-143951-8", "isbn", "9780141439518"],
@@ -28,3 +28,11 @@ test.each(["9780141439519", "012345678906", "0141439514"])(
     });
   },
 );
+
+test.each([
+  ["0-14-143951-3", "9780141439518", true],
+  ["inv-7", "INV-7", true],
+  ["INV-7", "INV-8", false],
+])("isSameBarcode(%j, %j) is %s", (left, right, expected) => {
+  expect(isSameBarcode(left, right)).toBe(expected);
+});

@@ -63,3 +63,13 @@ export function parseBarcode(text: string): ParsedBarcode {
     hasInvalidCheckDigit: hasIsbn10Shape || gtin !== undefined,
   };
 }
+
+function getBarcodeKey(text: string): string {
+  const { code, gtin } = parseBarcode(text);
+  return gtin ?? code.toLowerCase();
+}
+
+/** Ignores case and notation, so an ISBN-10 equals its ISBN-13. */
+export function isSameBarcode(left: string, right: string): boolean {
+  return getBarcodeKey(left) === getBarcodeKey(right);
+}

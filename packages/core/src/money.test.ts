@@ -8,11 +8,12 @@ test.each([
   ["1200.5", "1200.50"],
   [" 007 ", "7.00"],
   [".5", "0.50"],
+  ["€12,50", "12.50"],
 ])("parses %s as %s", (text, expected) => {
   expect(parseAmount(text)).toBe(expected);
 });
 
-test.each(["", "$", "-5", "12,50", "1.234", "1e3", "1234567890"])(
+test.each(["", "$", "-5", "1,2", "1,200,50", "1.234", "1e3", "1234567890"])(
   "rejects the invalid or ambiguous amount %j",
   text => {
     expect(parseAmount(text)).toBeNull();

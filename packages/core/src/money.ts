@@ -3,10 +3,13 @@ import { z } from "zod";
 const TYPED_AMOUNT =
   /^(?:[A-Z]{0,2}[$€£])?\s*(\d{1,3}(?:,\d{3}){1,2}|\d{0,9})(?:\.(\d{0,2}))?$/;
 
-/** Parses "$1,200" or "1200.5" to a decimal string; null if it is invalid. */
+/** In many regions a phone's decimal keypad has only a comma. Two digits cannot be a thousands group. */
+const DECIMAL_COMMA = /^([^,]*),(\d\d)$/;
+
+/** Parses "$1,200", "1200.5" or "12,50" to a decimal string; null if it is invalid. */
 export function parseAmount(text: string): string | null {
   const [, integerPart = "", fractionPart = ""] =
-    TYPED_AMOUNT.exec(text.trim()) ?? [];
+    TYPED_AMOUNT.exec(text.trim().replace(DECIMAL_COMMA, "$1.$2")) ?? [];
   if (integerPart === "" && fractionPart === "") return null;
   return `${Number(integerPart.replaceAll(",", ""))}.${fractionPart.padEnd(2, "0")}`;
 }

@@ -1,5 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -11,10 +14,13 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { createPublicApi } from "@/lib/session/session";
 
-export function ForgotPasswordScreen(): ReactNode {
+export function ForgotPasswordScreen({
+  route,
+}: StaticScreenProps<{ email?: string } | undefined>): ReactNode {
   const navigation = useNavigation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(forgotPasswordSchema),
+    defaultValues: { email: route.params?.email ?? "" },
   });
   const request = useMutation({
     mutationFn: (email: string) =>

@@ -48,10 +48,13 @@ function StepIndicator({ currentStep }: { currentStep: Step }): ReactNode {
 
 function ImportWizard({ auctionId, type }: ImportParams): ReactNode {
   const auction = useRow("auction", auctionId);
-  const [step, setStep] = useState<Step>("Type");
+  const presetType = IMPORT_TYPES.find(knownType => knownType === type);
+  const [step, setStep] = useState<Step>(
+    presetType && auction?.platform ? "Source" : "Type",
+  );
   const [draft, setDraft] = useState<ImportDraft>({
     platform: auction ? (auction.platform ?? "standard") : "hibid",
-    type: IMPORT_TYPES.find(knownType => knownType === type) ?? "auction",
+    type: presetType ?? "auction",
     auctionId: auction?.id,
     title: "",
     externalId: "",

@@ -20,7 +20,7 @@ import { startSession, useUnsentPhotosStore } from "@/lib/session/session";
 
 export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(loginSchema),
   });
   const { memberId } = useUnsentPhotosStore();
@@ -28,6 +28,11 @@ export function SignInScreen(): ReactNode {
   const submitForm = handleSubmit(credentials =>
     request.mutate(api => api.auth.login(credentials)),
   );
+
+  function openForgotPassword(): void {
+    const email = getValues("email");
+    navigation.navigate("ForgotPassword", email ? { email } : undefined);
+  }
 
   return (
     <AuthLayout
@@ -60,7 +65,7 @@ export function SignInScreen(): ReactNode {
         <TextLink
           variant="label"
           label="Forgot password?"
-          onPress={() => navigation.navigate("ForgotPassword")}
+          onPress={openForgotPassword}
         />
       </View>
     </AuthLayout>

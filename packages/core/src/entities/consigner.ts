@@ -17,6 +17,7 @@ export const consignerFieldsSchema = z.object({
   note: createTextSchema("The contact note", MAX_CONSIGNER_NOTE_LENGTH),
   commissionPct: z
     .string(COMMISSION_MESSAGE)
+    .overwrite(text => text.replace(",", ".").replace(/%\s*$/, ""))
     .trim()
     .regex(/^(\d{1,2}(\.\d{1,2})?|100(\.00?)?)$/, COMMISSION_MESSAGE)
     .nullable(),

@@ -8,8 +8,8 @@ import { Text } from "@/components/ui/text";
 import type { Scan } from "./use-scan";
 
 const SOURCE_LABELS: Record<LookupItem["source"], string> = {
-  book: "From the book source",
-  product: "From the product source",
+  book: "From a book database",
+  product: "From a product database",
   savedLot: "From your library",
   lot: "From one of your lots",
 };

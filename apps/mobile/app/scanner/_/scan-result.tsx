@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useIdempotentCommand } from "@/lib/api/use-idempotent-command";
 import { showToast } from "@/lib/toast";
 
+import { ExistingLotNotice } from "./existing-lot-notice";
 import { LotPickerDialog } from "./lot-picker-dialog";
 import { applyScanToLot, createScannedLot } from "./scan-actions";
 import { MatchDetails, NoMatchDetails } from "./scan-details";
@@ -104,6 +105,11 @@ export function ScanResult({
         className="grow-0"
         contentContainerClassName="gap-1 px-4"
       >
+        <ExistingLotNotice
+          auctionId={auctionId}
+          code={barcode.code}
+          excludedLotId={lot?.id}
+        />
         {item ? (
           <MatchDetails
             items={items}
