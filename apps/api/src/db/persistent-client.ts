@@ -18,7 +18,7 @@ export async function openPersistentClient(
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     await client?.end();
     client = await connectClient(databaseUrl);
     if (isClosed) return client.end();
@@ -31,12 +31,12 @@ export async function openPersistentClient(
     logger.warn({ reason: error.message }, "Reconnecting to PostgreSQL");
     clearTimeout(reconnectTimer);
     reconnectTimer = setTimeout(
-      () => connect().catch(scheduleReconnect),
+      () => openConnection().catch(scheduleReconnect),
       RECONNECT_DELAY_MS,
     );
   }
 
-  await connect();
+  await openConnection();
   return async () => {
     isClosed = true;
     clearTimeout(reconnectTimer);

@@ -14,7 +14,7 @@ import type { DragState } from "./strip-drag";
 import { useDragAutoScroll } from "./use-drag-auto-scroll";
 
 const TILE_GAP = 8;
-const TILE_EDGES = { phone: 88, tablet: 160, desktop: 160 };
+const TILE_EDGES = { phone: 88, tablet: 144, desktop: 144 };
 
 function TileMenu({
   label,

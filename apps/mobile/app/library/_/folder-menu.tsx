@@ -16,7 +16,7 @@ import {
 
 import type { BrowserState } from "./use-browser-state";
 
-/** Asks what happens to the folder's contents, if it has any. Null means canceled. */
+/** Asks what happens to the contents of a non-empty folder. Null means canceled. */
 async function requestDeleteMode(
   folder: Folder,
   { subtreeLots, children }: FolderNode,
