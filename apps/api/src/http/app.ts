@@ -44,7 +44,8 @@ export function createHttpApp(
   // Credentials are never ambient (no cookies), so any origin may call the API.
   app.use(cors({ maxAge: 7200, exposeHeaders: ["content-disposition"] }));
   app.use(secureHeaders({ crossOriginResourcePolicy: "cross-origin" }));
-  app.use(compress());
+  // Only reads: zlib shares a thread pool with sharp, which would delay writes.
+  app.get("*", compress());
   app.use(limitBodySize);
   app.use(createApiHandler(context));
   if (webDirectory) app.route("/", createWebApp(webDirectory));

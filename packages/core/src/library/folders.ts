@@ -1,6 +1,8 @@
 import { type Folder, MAX_FOLDER_NAME_LENGTH } from "../entities/library";
 import { truncateAtWord } from "../text";
 
+const MAX_FOLDER_DEPTH = 20;
+
 type FolderLink = Pick<Folder, "id" | "name" | "parentId">;
 /** A folder's requested name and parent. A new folder has no `id`. */
 type FolderCandidate = Omit<FolderLink, "id"> & { id?: string };
@@ -43,6 +45,20 @@ function hasNameConflict(
   );
 }
 
+/** Counts the levels of folders below `folderId`, up to MAX_FOLDER_DEPTH. */
+function getSubtreeHeight(
+  folders: readonly FolderLink[],
+  folderId: string | undefined,
+): number {
+  let levelIds = new Set<unknown>([folderId]);
+  for (let height = 0; height < MAX_FOLDER_DEPTH; height += 1) {
+    const children = folders.filter(folder => levelIds.has(folder.parentId));
+    if (children.length === 0) return height;
+    levelIds = new Set(children.map(child => child.id));
+  }
+  return MAX_FOLDER_DEPTH;
+}
+
 /** Returns why `candidate` cannot have its name and parent, or null if it can. */
 export function getFolderError(
   folders: readonly FolderLink[],
@@ -50,6 +66,12 @@ export function getFolderError(
 ): string | null {
   if (candidate.id && isInSubtree(folders, candidate.parentId, candidate.id))
     return "A folder cannot go inside itself";
+  const depth =
+    getFolderPath(folders, candidate.parentId).length +
+    1 +
+    getSubtreeHeight(folders, candidate.id);
+  if (depth > MAX_FOLDER_DEPTH)
+    return `Folders can nest up to ${MAX_FOLDER_DEPTH} deep`;
   return hasNameConflict(folders, candidate)
     ? `There is already a folder named “${candidate.name}” there`
     : null;
