@@ -125,6 +125,9 @@ export function SortableStrip<Image extends EditableImage>({
               {index === 0 && <Badge tone="overlay" label="Cover" />}
             </View>
           </PhotoImage>
+          {/* A stable pointer target. Browsers drop the pointer capture of an element
+              that unmounts, as the badge and image do when the upload finishes. */}
+          <View className="absolute inset-0" />
         </Pressable>
         {!isReadOnly && (
           <TileMenu label={label} actions={listActions(image, index)} />

@@ -7,7 +7,6 @@ import {
   useAnimatedReaction,
   useAnimatedRef,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -18,7 +17,7 @@ import { type DragState, getScrollVelocity } from "./strip-drag";
 
 type AutoScrollProps = Pick<
   ScrollViewProps,
-  "onLayout" | "onContentSizeChange"
+  "onLayout" | "onContentSizeChange" | "onScroll"
 > & {
   ref: AnimatedRef<Animated.ScrollView>;
 };
@@ -29,7 +28,7 @@ export function useDragAutoScroll(
   stride: number,
 ): AutoScrollProps {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
   const dragStartOffset = useSharedValue(0);
   const viewportWidth = useSharedValue(0);
   const contentWidth = useSharedValue(0);
@@ -64,5 +63,6 @@ export function useDragAutoScroll(
     ref: scrollRef,
     onLayout: event => viewportWidth.set(event.nativeEvent.layout.width),
     onContentSizeChange: width => contentWidth.set(width),
+    onScroll: event => scrollOffset.set(event.nativeEvent.contentOffset.x),
   };
 }
