@@ -71,6 +71,7 @@ test("merging 3 and 4 lots gives lots 1 to 7 and read-only sources @phone", asyn
   await expect(
     page.getByText(/read-only. Its lots moved to Farm Sale/),
   ).toBeVisible();
+  await expect(page.getByRole("button", { name: "Export" })).toBeHidden();
   const csv = await readDownload(page, () =>
     pressButton(page, "Old and new numbers"),
   );

@@ -20,7 +20,7 @@ export function ConsignerSelect({
   const consigners = useRows("consigner", "auctionId", auctionId);
   const options = consigners.map(({ id, code, name }) => ({
     value: id,
-    label: `${code} · ${name}`,
+    label: name === code ? code : `${code} · ${name}`,
   }));
 
   return (

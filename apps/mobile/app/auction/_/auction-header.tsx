@@ -10,7 +10,7 @@ import { PresenceAvatars } from "@/components/team/presence-avatars";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { formatSaleDate } from "@/lib/catalog/auction-labels";
-import { usePermission, useWritePermission } from "@/lib/session/hooks";
+import { useWritePermission } from "@/lib/session/hooks";
 import { useReplica } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
@@ -63,7 +63,7 @@ export function AuctionHeader({ auction }: { auction: Auction }): ReactNode {
   const navigation = useNavigation();
   const layout = useLayout();
   const canEditConsigners = useWritePermission("consigner.edit", auction.id);
-  const canExport = usePermission("auction.export");
+  const canExport = useWritePermission("auction.export", auction.id);
 
   return (
     <View className="gap-3">

@@ -76,7 +76,7 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
             label: "Edit auction",
             onPress: () => setOpenDialog("details"),
           },
-          {
+          auction.status !== "merged" && {
             icon: "list-checks",
             label: "Pick lots",
             onPress: () =>

@@ -54,7 +54,7 @@ export function ReportCard({
     <Card>
       <View className="gap-3 p-4">
         <View className="flex-row gap-2">
-          <Statistic label="Lots" value={lotCount} />
+          <Statistic label={lotCount === 1 ? "Lot" : "Lots"} value={lotCount} />
           <Statistic label="Sold" value={soldCount} />
           <Statistic label="Sell-through" value={`${soldPercent}%`} />
         </View>
