@@ -22,7 +22,7 @@ function Input({ trailing, className, ...props }: InputProps): ReactNode {
         placeholderTextColor={placeholderColor}
         textAlignVertical={props.multiline ? "top" : "center"}
         className={mergeClasses(
-          "min-h-11 w-full rounded-xl bg-tint px-3.5 py-2.5 font-normal text-[15px] text-foreground web:-outline-offset-2 web:placeholder:text-muted",
+          "min-h-11 w-full rounded-xl bg-tint px-3.5 py-2.5 font-normal text-[15px] text-foreground web:-outline-offset-2",
           props.multiline &&
             "min-h-[88px] leading-[22px] web:[field-sizing:content]",
           props.readOnly && "bg-neutral",
