@@ -6,6 +6,7 @@ import { enqueueJob, type Job } from "@/api/jobs/job";
 import type { ServerContext } from "@/api/server-context";
 
 import {
+  loadRequestPrompt,
   markLotRunning,
   type Outcome,
   runRequest,
@@ -93,9 +94,12 @@ export const describeLotsJob: Job<WorkerSlot> = {
     while (Date.now() < deadline && lastOutcome?.type !== "outage") {
       const request = await claimNextRequest(database, slot);
       if (!request) break;
+      // The model is idle until the prompt is loaded, so nothing else runs first.
+      const pendingPrompt = loadRequestPrompt(context, slot.companyId, request);
+      await Promise.allSettled([pendingPrompt]);
       // The previous lot is saved and the next one prepared while the model works.
       [lastOutcome] = await Promise.all([
-        runRequest(context, slot.companyId, request, signal),
+        runRequest(context, request, pendingPrompt, signal),
         saveProgress(database, slot, lastOutcome, request),
         prerenderNextImages(context, slot),
       ]);

@@ -7,6 +7,7 @@ import type { ServerContext } from "@/api/server-context";
 import {
   VisionError,
   VisionOutageError,
+  type VisionPrompt,
 } from "@/api/services/vision/vision-service";
 
 import { buildAnswerPatch } from "./answer";
@@ -25,11 +26,22 @@ export type Outcome = { request: DescriptionRequest } & (
   | { type: "canceled" }
 );
 
-/** Asks the model about one lot. Rejects only if `shutdownSignal` aborts. */
-export async function runRequest(
-  { database, media, vision, logger }: ServerContext,
+/** Resolves to null if the request's lot was deleted. */
+export async function loadRequestPrompt(
+  { database, media }: ServerContext,
   companyId: string,
   request: DescriptionRequest,
+): Promise<VisionPrompt | null> {
+  const reader = new CompanyReader(database, companyId);
+  const lot = await reader.findRow("lot", request.lotId);
+  return lot ? buildLotPrompt(reader, media, lot) : null;
+}
+
+/** Asks the model about one lot. Rejects only if `shutdownSignal` aborts. */
+export async function runRequest(
+  { database, vision, logger }: ServerContext,
+  request: DescriptionRequest,
+  pendingPrompt: Promise<VisionPrompt | null>,
   shutdownSignal: AbortSignal,
 ): Promise<Outcome> {
   // Stop may be handled by another process, so it is detected in the database.
@@ -41,12 +53,11 @@ export async function runRequest(
 
   try {
     if (!vision) throw new VisionOutageError(VISION_NOT_CONFIGURED_MESSAGE);
-    const reader = new CompanyReader(database, companyId);
-    const lot = await reader.findRow("lot", request.lotId);
-    if (!lot) return { request, type: "canceled" };
+    const prompt = await pendingPrompt;
+    if (!prompt) return { request, type: "canceled" };
 
     const answer = await vision.generateText(
-      await buildLotPrompt(reader, media, lot),
+      prompt,
       AbortSignal.any([shutdownSignal, cancellation.signal]),
     );
     return { request, type: "answer", answer, isSample: vision.isSample };
