@@ -1,8 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  type StaticScreenProps,
-  useNavigation,
-} from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -14,13 +11,11 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { createPublicApi } from "@/lib/session/session";
 
-export function ForgotPasswordScreen({
-  route,
-}: StaticScreenProps<{ email?: string } | undefined>): ReactNode {
+export function ForgotPasswordScreen(): ReactNode {
   const navigation = useNavigation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(forgotPasswordSchema),
-    defaultValues: { email: route.params?.email ?? "" },
+    defaultValues: { email: "" },
   });
   const request = useMutation({
     mutationFn: (email: string) =>

@@ -20,7 +20,7 @@ import { startSession, useUnsentPhotosStore } from "@/lib/session/session";
 
 export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
-  const { control, getValues, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(loginSchema),
   });
   const { memberId } = useUnsentPhotosStore();
@@ -28,11 +28,6 @@ export function SignInScreen(): ReactNode {
   const submitForm = handleSubmit(credentials =>
     request.mutate(api => api.auth.login(credentials)),
   );
-
-  function openForgotPassword(): void {
-    const email = getValues("email");
-    navigation.navigate("ForgotPassword", email ? { email } : undefined);
-  }
 
   return (
     <AuthLayout
@@ -65,7 +60,7 @@ export function SignInScreen(): ReactNode {
         <TextLink
           variant="label"
           label="Forgot password?"
-          onPress={openForgotPassword}
+          onPress={() => navigation.navigate("ForgotPassword")}
         />
       </View>
     </AuthLayout>

@@ -80,8 +80,7 @@ export function showSyncNotice(notice: SyncNotice): void {
       break;
     case "unauthorized":
       showToast({
-        message:
-          "You were signed out. Any unsent work is kept for when you sign in again.",
+        message: "You were signed out. Any unsent work stays on this device.",
       });
       break;
   }
