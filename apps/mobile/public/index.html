@@ -12,6 +12,7 @@
       #root { display: flex; }
       * { scrollbar-color: hsl(var(--line)) transparent; scrollbar-width: thin; }
       :focus-visible { outline: 2px solid hsl(var(--primary)); outline-offset: 1px; }
+      body :is(input, textarea):placeholder-shown,
       body :is(input, textarea)::placeholder { color: hsl(var(--muted)); }
     </style>
     <style id="inactive-screens">
