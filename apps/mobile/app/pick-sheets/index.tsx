@@ -2,7 +2,6 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -16,6 +15,7 @@ import { usePickSheets } from "@/components/pick-sheets/use-pick-sheets";
 import { Button, IconButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/text-field";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { usePermission, useWritePermission } from "@/lib/session/hooks";
 
 import { BidderHeading, PickRow } from "./_/pick-rows";
@@ -73,7 +73,7 @@ function PickSheetsView({ auction }: { auction: Auction }): ReactNode {
               onChange={setQuery}
             />
           </View>
-          <FlashList
+          <VirtualList
             data={sheets.flatMap(sheet => [sheet, ...sheet.lines])}
             keyExtractor={row =>
               "item" in row ? row.item.id : row.bidderNumber
@@ -86,8 +86,6 @@ function PickSheetsView({ auction }: { auction: Auction }): ReactNode {
                 <BidderHeading sheet={row} />
               )
             }
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <EmptyState
                 icon="search"

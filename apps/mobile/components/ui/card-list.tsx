@@ -1,8 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { mergeClasses } from "@/lib/class-names";
+
+import { VirtualList } from "./virtual-list";
 
 type CardListProps<Item> = {
   items: readonly Item[];
@@ -21,10 +22,9 @@ export function CardList<Item>({
   emptyState,
 }: CardListProps<Item>): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={getKey}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={<View className="h-16" />}

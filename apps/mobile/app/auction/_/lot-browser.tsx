@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useEffect } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
@@ -24,11 +24,10 @@ export function LotBrowser({
 }: LotBrowserProps): ReactNode {
   const { query, filterName, selectedIds } = useLotListState(auctionId);
   useEffect(() => () => resetLotListState(auctionId), [auctionId]);
-  const deferredQuery = useDeferredValue(query);
   const hasLots = useReplica(
     replica => replica.countRows("lot", "auctionId", auctionId) > 0,
   );
-  const lotIds = useFilteredLotIds(auctionId, filterName, deferredQuery);
+  const lotIds = useFilteredLotIds(auctionId, filterName, query);
 
   if (!hasLots) {
     return (

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import {
   type ReactNode,
   useCallback,
@@ -10,6 +9,7 @@ import {
 
 import { useOpenLot } from "@/components/lots/use-open-lot";
 import { EmptyState } from "@/components/ui/empty-state";
+import { VirtualList, type VirtualListRef } from "@/components/ui/virtual-list";
 import {
   toggleLotSelection,
   updateLotListState,
@@ -31,7 +31,7 @@ export function LotList({
   activeLotId,
   selectedIds,
 }: LotListProps): ReactNode {
-  const listRef = useRef<FlashListRef<string>>(null);
+  const listRef = useRef<VirtualListRef<string>>(null);
   const [isMeasured, setIsMeasured] = useState(false);
   const openLot = useOpenLot(auctionId);
   const canSelect = useWritePermission("lot.edit", auctionId);
@@ -59,13 +59,11 @@ export function LotList({
   }, [isMeasured, activeLotId]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={lotIds}
       extraData={[activeLotId, selectedIds]}
       keyExtractor={lotId => lotId}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => setIsMeasured(true)}
       renderItem={({ item: lotId }) => (
         <LotRow

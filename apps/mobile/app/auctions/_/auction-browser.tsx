@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -11,6 +10,7 @@ import { createSearchMatcher, normalizeSearchText } from "@lotwright/core/text";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/text-field";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { AUCTION_STATUS_LABELS } from "@/lib/catalog/auction-labels";
 import { useLayout } from "@/lib/theme/use-layout";
 
@@ -80,13 +80,11 @@ export function AuctionBrowser({
         />
       </View>
       <View className="flex-1 px-2.5 tablet:px-4">
-        <FlashList
+        <VirtualList
           key={columnCount}
           data={matchingAuctions}
           numColumns={columnCount}
           keyExtractor={auction => auction.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <AuctionCard
               auction={item}

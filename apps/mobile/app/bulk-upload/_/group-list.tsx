@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 
+import { VirtualList, type VirtualListRef } from "@/components/ui/virtual-list";
 import type { UploadDraft } from "@/lib/bulk-upload/upload-draft";
 
 import { ConfirmBar } from "./confirm-bar";
@@ -21,7 +21,7 @@ export function GroupList({ draft }: { draft: UploadDraft }): ReactNode {
   const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
   const [numberRequest, setNumberRequest] = useState<NumberRequest>();
   const rows = buildGroupRows(groups, columnCount);
-  const listRef = useRef<FlashListRef<GroupRow>>(null);
+  const listRef = useRef<VirtualListRef<GroupRow>>(null);
 
   function scrollToGroup(groupId: string): void {
     void listRef.current?.scrollToIndex({
@@ -43,12 +43,11 @@ export function GroupList({ draft }: { draft: UploadDraft }): ReactNode {
         }
       >
         <GroupingControls draft={draft} mode={mode} />
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={rows}
           keyExtractor={row => row.key}
           getItemType={row => (row.isFirst ? "first" : "continuation")}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <DraftNotices draft={draft} duplicateIds={duplicateIds} />
           }

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { Pressable, View } from "react-native";
 
 import type { FolderNode } from "@lotwright/core/library/tree";
 import { Icon } from "@/components/ui/icon";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { mergeClasses } from "@/lib/class-names";
 
 import { FolderLabel } from "./folder-card";
@@ -88,10 +88,9 @@ export function FolderTree({ browser }: { browser: BrowserState }): ReactNode {
       aria-label="Folder tree"
       className="w-1/5 min-w-48 max-w-72 border-line border-r pt-6"
     >
-      <FlashList
+      <VirtualList
         data={listVisibleNodes(browser.tree.root)}
         keyExtractor={node => node.id ?? "root"}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: node }) => (
           <TreeRow
             node={node}

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import {
   type ReactElement,
   type ReactNode,
@@ -11,6 +10,7 @@ import { type LayoutChangeEvent, View } from "react-native";
 
 import type { SavedLot } from "@lotwright/core/entities/library";
 import type { FolderNode } from "@lotwright/core/library/tree";
+import { VirtualList, type VirtualListRef } from "@/components/ui/virtual-list";
 
 import { FolderCard } from "./folder-card";
 import {
@@ -53,7 +53,7 @@ function ItemGrid({
   columnCount: number;
 }): ReactNode {
   const { isGrid, sortOrder } = useViewPreferences();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<VirtualListRef<Item>>(null);
   const [lotLimit, setLotLimit] = useState(PAGE_SIZE);
   const { currentNode, query, isSearching, visibleLots } = browser;
 
@@ -89,7 +89,7 @@ function ItemGrid({
   const layoutKey = [columnCount, isGrid, folderNodes.length].join();
 
   return (
-    <FlashList
+    <VirtualList
       key={layoutKey}
       ref={listRef}
       data={buildItems(folderNodes, visibleLots.slice(0, lotLimit))}
@@ -105,8 +105,6 @@ function ItemGrid({
         lotLimit < visibleLots.length && setLotLimit(lotLimit + PAGE_SIZE)
       }
       onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={<EmptyLibrary browser={browser} />}
       ListFooterComponent={<View className="h-28" />}
     />

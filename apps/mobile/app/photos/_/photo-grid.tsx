@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
@@ -8,6 +7,7 @@ import { LotTag } from "@/components/lots/lot-tag";
 import { PhotoImage } from "@/components/photos/photo-image";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Text } from "@/components/ui/text";
+import { VirtualList } from "@/components/ui/virtual-list";
 import type { PhotoGroup } from "@/lib/catalog/use-photo-groups";
 import { useRows } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
@@ -93,11 +93,10 @@ export function PhotoGrid({
   const columnCount = LOT_COLUMN_COUNTS[useLayout()];
   return (
     <View className="flex-1 tablet:px-2">
-      <FlashList
+      <VirtualList
         data={groups}
         numColumns={columnCount}
         keyExtractor={group => group.lot.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: 40 }}
         renderItem={({ item: group }) => (
           <LotPhotos lot={group.lot} {...selectionProps} />
