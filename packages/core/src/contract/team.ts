@@ -44,7 +44,7 @@ export const teamContract = {
     .output(memberSchema),
   resendInvite: defineRoute("POST", "/members/{id}/resend", {
     permission: "company.manage",
-    summary: "Mail a new invite link",
+    summary: "Mail a new invite link, which invalidates the earlier one",
   })
     .input(idInputSchema)
     .output(memberSchema),

@@ -11,7 +11,7 @@ export const inviteTokens = pgTable(
     memberId: uuid()
       .notNull()
       .references(() => members.id, { onDelete: "cascade" }),
-    status: text({ enum: ["open", "used", "revoked"] })
+    status: text({ enum: ["open", "used", "revoked", "replaced"] })
       .notNull()
       .default("open"),
   },

@@ -11,13 +11,17 @@ import { generateToken, hashToken } from "@/api/domains/accounts/tokens";
 const REFUSAL_MESSAGES = {
   used: "This invite was already used. Sign in instead.",
   revoked: "This invite was revoked. Ask your administrator for a new one.",
+  replaced:
+    "A newer invite replaced this one. Use the link in the latest email.",
   expired: "This invite has expired. Ask your administrator to resend it.",
 };
 
+/** Closes the member's earlier tokens, so that at most one is open. */
 export async function createInviteToken(
   database: Database,
   memberId: string,
 ): Promise<string> {
+  await closeInviteTokens(database, memberId, "replaced");
   const token = generateToken();
   await database
     .insert(inviteTokens)
@@ -28,7 +32,7 @@ export async function createInviteToken(
 export async function closeInviteTokens(
   database: Database,
   memberId: string,
-  status: "used" | "revoked",
+  status: "used" | "revoked" | "replaced",
 ): Promise<void> {
   await database
     .update(inviteTokens)

@@ -115,6 +115,12 @@ test("resending mails a working link", async () => {
   expect((await acceptInvite(token)).member.id).toBe(id);
 });
 
+test("resending invalidates the earlier link", async () => {
+  const { id, token } = await sendInvite();
+  await admin.api.team.resendInvite({ id });
+  await expect(acceptInvite(token)).rejects.toThrow("A newer invite replaced");
+});
+
 test("someone who signed up alone can still accept", async () => {
   const { member } = await createAdmin(server);
   const session = await acceptInvite((await sendInvite(member.email)).token);

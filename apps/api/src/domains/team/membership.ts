@@ -30,6 +30,8 @@ async function queueInvite(
   member: StoredRow<"member">,
   role = member.role,
 ): Promise<Member> {
+  // An earlier link must not grant `role` while the job waits for a worker.
+  await closeInviteTokens(writer.database, member.id, "replaced");
   await enqueueJob(writer.database, sendInviteJob, {
     companyId: writer.companyId,
     memberId: member.id,
