@@ -40,18 +40,26 @@ const ERROR_DEFINITIONS = {
 export type ErrorCode = keyof typeof ERROR_DEFINITIONS;
 export type ApiError = ORPCError<string, unknown>;
 
+/** `field` names the input field that caused the error, and is sent as `data.field`. */
 export function createApiError(
   code: ErrorCode,
   message: string = ERROR_DEFINITIONS[code].message,
+  field?: string,
 ): ApiError {
   return new ORPCError(code, {
     status: ERROR_DEFINITIONS[code].status,
     message,
+    data: field && { field },
   });
 }
 
 export function isApiError(error: unknown): error is ApiError {
   return error instanceof ORPCError;
+}
+
+export function getErrorField(error: unknown): string | undefined {
+  if (!isApiError(error)) return undefined;
+  return (error.data as { field?: string } | undefined)?.field;
 }
 
 /** Rebuilds the error that a failed response's JSON `body` describes. */

@@ -15,13 +15,14 @@ const UNIQUE_VIOLATION = "23505";
 
 const ERRORS_BY_CONSTRAINT: Record<
   string,
-  [code: ErrorCode, message?: string]
+  [code: ErrorCode, message?: string, field?: string]
 > = {
   lots_number_unique: ["LOT_NUMBER_USED"],
   consigners_code_unique: ["CONFLICT", DUPLICATE_CONSIGNER_MESSAGE],
   users_email_unique: [
     "CONFLICT",
     "That email already has an account. Sign in instead.",
+    "email",
   ],
 };
 

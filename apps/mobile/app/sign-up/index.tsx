@@ -14,17 +14,23 @@ import {
   FormPasswordField,
   FormTextField,
 } from "@/components/ui/form-text-field";
+import { setFieldError } from "@/lib/api/set-field-error";
 import { startSession } from "@/lib/session/session";
 
 export function SignUpScreen(): ReactNode {
   const navigation = useNavigation();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(signupSchema),
     defaultValues: { name: "", companyName: "", email: "", password: "" },
   });
+  const { control, handleSubmit, setFocus } = form;
   const request = useMutation({ mutationFn: startSession });
   const submitForm = handleSubmit(account =>
-    request.mutate(api => api.auth.signup(account)),
+    request.mutate(api => api.auth.signup(account), {
+      onError(error) {
+        if (setFieldError(form, error)) request.reset();
+      },
+    }),
   );
 
   return (
@@ -44,6 +50,8 @@ export function SignUpScreen(): ReactNode {
         label="Your name"
         autoComplete="name"
         autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("companyName")}
       />
       <FormTextField
         control={control}
@@ -51,8 +59,16 @@ export function SignUpScreen(): ReactNode {
         label="Company name"
         autoComplete="organization"
         autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("email")}
       />
-      <FormTextField control={control} name="email" {...EMAIL_FIELD_PROPS} />
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD_PROPS}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("password")}
+      />
       <FormPasswordField
         control={control}
         name="password"

@@ -4,9 +4,10 @@ import { Button } from "./button";
 import { requestConfirmation } from "./choice-dialog";
 import { Dialog } from "./dialog";
 
-type FormDialogProps = {
+export type FormDialogProps = {
   title: string;
   submitLabel: string;
+  submitVariant?: "primary" | "danger";
   /** If true, closing asks before it discards the input. */
   isDirty: boolean;
   isSubmitting: boolean;
@@ -18,6 +19,7 @@ type FormDialogProps = {
 export function FormDialog({
   title,
   submitLabel,
+  submitVariant = "primary",
   isDirty,
   isSubmitting,
   onSubmit,
@@ -41,7 +43,7 @@ export function FormDialog({
       onClose={closeDialog}
       actions={
         <Button
-          variant="primary"
+          variant={submitVariant}
           size="large"
           label={submitLabel}
           isLoading={isSubmitting}

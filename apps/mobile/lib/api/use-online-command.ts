@@ -8,10 +8,12 @@ import { getErrorMessage } from "./errors";
 
 /**
  * Runs a command that needs the server. It sends the queued edits first, and
- * shows a failure as a toast ("Needs connection" while offline).
+ * shows a failure as a toast ("Needs connection" while offline), unless
+ * `showErrorInline` returns true for it.
  */
 export function useOnlineCommand<Output, Input = void>(
   runCommand: (api: ApiClient, input: Input) => Promise<Output>,
+  showErrorInline?: (error: unknown) => boolean,
 ): UseMutationResult<Output, unknown, Input> {
   return useMutation<Output, unknown, Input>({
     async mutationFn(input) {
@@ -21,7 +23,8 @@ export function useOnlineCommand<Output, Input = void>(
     },
     onError(error) {
       getEngine().handleRequestError(error);
-      showToast({ message: getErrorMessage(error), isError: true });
+      if (!showErrorInline?.(error))
+        showToast({ message: getErrorMessage(error), isError: true });
     },
   });
 }

@@ -22,16 +22,21 @@ const CONFIRMATION_LIMIT: RateLimit = {
   windowSeconds: 600,
 };
 
-/** Returns the caller's account if `password` is theirs. */
+/** Returns the caller's account if `password` is theirs. A refusal names `field`. */
 async function confirmPassword(
   { database, pool, actor }: MemberContext,
   password: string,
+  field = "password",
 ): Promise<Account> {
   await consumeRateLimit(pool, CONFIRMATION_LIMIT, actor.memberId);
   const account = await findAccount(database, eq(members.id, actor.memberId));
   // Not a 401, which would sign the device out.
   if (!account || !(await verifyPassword(password, account.passwordHash)))
-    throw createApiError("BAD_REQUEST", "That is not your current password");
+    throw createApiError(
+      "BAD_REQUEST",
+      "That is not your current password",
+      field,
+    );
   await resetRateLimit(pool, CONFIRMATION_LIMIT, actor.memberId);
   return account;
 }
@@ -51,7 +56,11 @@ export const accountRouter = {
 
   changePassword: procedures.changePassword.handler(
     async ({ context, input }) => {
-      const account = await confirmPassword(context, input.currentPassword);
+      const account = await confirmPassword(
+        context,
+        input.currentPassword,
+        "currentPassword",
+      );
       await replacePassword(
         context.database,
         account,

@@ -88,20 +88,22 @@ test("changing the password keeps only the current session", async () => {
   expect(await api.company.get()).toMatchObject({ id: member.companyId });
 });
 
-test.each(["changePassword", "delete", "deleteCompany"])(
-  "%s refuses a wrong password",
-  async procedure => {
-    const { api } = await createAdmin(server);
-    const input = {
-      password: "wrong",
-      currentPassword: "wrong",
-      newPassword: NEW_PASSWORD,
-    };
-    await expect(api.account[procedure](input)).rejects.toThrow(
-      "not your current password",
-    );
-  },
-);
+test.each([
+  ["changePassword", "currentPassword"],
+  ["delete", "password"],
+  ["deleteCompany", "password"],
+])("%s refuses a wrong %s", async (procedure, field) => {
+  const { api } = await createAdmin(server);
+  const input = {
+    password: "wrong",
+    currentPassword: "wrong",
+    newPassword: NEW_PASSWORD,
+  };
+  await expect(api.account[procedure](input)).rejects.toMatchObject({
+    message: "That is not your current password",
+    data: { field },
+  });
+});
 
 test("the sole administrator cannot delete their account", async () => {
   const { api } = await createAdmin(server);

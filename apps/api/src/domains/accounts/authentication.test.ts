@@ -26,7 +26,7 @@ test("an email address cannot sign up twice, in any letter case", async () => {
   const { member } = await createAdmin(server);
   await expect(
     auth.signup({ ...account, email: member.email.toUpperCase() }),
-  ).rejects.toMatchObject({ status: 409 });
+  ).rejects.toMatchObject({ status: 409, data: { field: "email" } });
 });
 
 test("a wrong password and an unknown email get the same response", async () => {

@@ -66,6 +66,12 @@ test("a company name stays text in the HTML and the headers", async () => {
   expect(headers.map(header => header.key)).not.toContain("x-extra");
 });
 
+test("inviting an active member is an error of the email field", async () => {
+  await expect(
+    admin.api.team.inviteMember({ email: admin.member.email, role: "admin" }),
+  ).rejects.toMatchObject({ status: 409, data: { field: "email" } });
+});
+
 test("a refused address shows on the invite", async () => {
   await admin.api.team.inviteMember({
     email: REJECTED_RECIPIENT,

@@ -54,7 +54,11 @@ export async function inviteMember(
     eq(members.email, email),
   );
   if (knownMember?.status === "active")
-    throw createApiError("CONFLICT", "That person is already on your team");
+    throw createApiError(
+      "CONFLICT",
+      "That person is already on your team",
+      "email",
+    );
 
   // A returning member keeps their id, under which their devices hold unsent work.
   const member =

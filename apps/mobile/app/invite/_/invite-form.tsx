@@ -85,6 +85,7 @@ export function InviteForm({
         name="name"
         label="Your name"
         autoComplete="name"
+        autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus("password")}
       />

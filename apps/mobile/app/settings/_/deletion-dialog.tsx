@@ -1,13 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 
 import { passwordConfirmationSchema } from "@lotwright/core/contract/accounts";
-import { Button } from "@/components/ui/button";
-import { Dialog } from "@/components/ui/dialog";
+import { CommandDialog } from "@/components/ui/command-dialog";
 import { FormPasswordField } from "@/components/ui/form-text-field";
 import { Notice } from "@/components/ui/notice";
-import { useOnlineCommand } from "@/lib/api/use-online-command";
 import { eraseWorkspace } from "@/lib/session/session";
 import { showToast } from "@/lib/toast";
 
@@ -27,39 +23,37 @@ export function DeletionDialog({
   target: DeletionTarget;
   onClose: () => void;
 }): ReactNode {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(passwordConfirmationSchema),
-  });
-  const deletion = useOnlineCommand(
-    async (api, confirmation: { password: string }) => {
-      if (target === "company") await api.account.deleteCompany(confirmation);
-      else await api.account.delete(confirmation);
-      await eraseWorkspace();
-      showToast({ message: `Your ${target} was deleted` });
-    },
-  );
-
   return (
-    <Dialog
+    <CommandDialog
       title={`Delete your ${target}?`}
+      submitLabel="Delete for good"
+      submitVariant="danger"
+      schema={passwordConfirmationSchema}
+      defaultValues={{ password: "" }}
+      runCommand={async (api, confirmation) => {
+        if (target === "company") await api.account.deleteCompany(confirmation);
+        else await api.account.delete(confirmation);
+        await eraseWorkspace();
+        showToast({ message: `Your ${target} was deleted` });
+      }}
+      confirmsDiscard={false}
       onClose={onClose}
-      actions={
-        <Button
-          variant="danger"
-          size="large"
-          label="Delete for good"
-          isLoading={deletion.isPending}
-          onPress={handleSubmit(confirmation => deletion.mutate(confirmation))}
-        />
-      }
     >
-      <Notice tone="warning" icon="triangle-alert" message={WARNINGS[target]} />
-      <FormPasswordField
-        control={control}
-        name="password"
-        label="Your password"
-        autoComplete="current-password"
-      />
-    </Dialog>
+      {({ control }) => (
+        <>
+          <Notice
+            tone="warning"
+            icon="triangle-alert"
+            message={WARNINGS[target]}
+          />
+          <FormPasswordField
+            control={control}
+            name="password"
+            label="Your password"
+            autoComplete="current-password"
+          />
+        </>
+      )}
+    </CommandDialog>
   );
 }

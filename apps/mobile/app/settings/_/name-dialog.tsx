@@ -1,11 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 
 import { profileSchema } from "@lotwright/core/contract/accounts";
-import { FormDialog } from "@/components/ui/form-dialog";
+import { CommandDialog } from "@/components/ui/command-dialog";
 import { FormTextField } from "@/components/ui/form-text-field";
-import { useOnlineCommand } from "@/lib/api/use-online-command";
 
 export function NameDialog({
   name,
@@ -14,34 +11,26 @@ export function NameDialog({
   name: string;
   onClose: () => void;
 }): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(profileSchema),
-    defaultValues: { name },
-  });
-  const update = useOnlineCommand((api, profile: { name: string }) =>
-    api.account.update(profile),
-  );
-  const submitForm = handleSubmit(profile =>
-    update.mutate(profile, { onSuccess: onClose }),
-  );
-
   return (
-    <FormDialog
+    <CommandDialog
       title="Your details"
       submitLabel="Save"
-      isDirty={formState.isDirty}
-      isSubmitting={update.isPending}
-      onSubmit={submitForm}
+      schema={profileSchema}
+      defaultValues={{ name }}
+      runCommand={(api, profile) => api.account.update(profile)}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Your name"
-        autoFocus
-        autoComplete="name"
-        onSubmitEditing={submitForm}
-      />
-    </FormDialog>
+      {({ control, submitForm }) => (
+        <FormTextField
+          control={control}
+          name="name"
+          label="Your name"
+          autoFocus
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={submitForm}
+        />
+      )}
+    </CommandDialog>
   );
 }

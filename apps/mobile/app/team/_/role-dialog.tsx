@@ -1,11 +1,13 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
+import { inviteSchema } from "@lotwright/core/contract/team";
 import type { Member } from "@lotwright/core/entities/member";
-import { FormDialog } from "@/components/ui/form-dialog";
+import { CommandDialog } from "@/components/ui/command-dialog";
 import { Text } from "@/components/ui/text";
-import { useOnlineCommand } from "@/lib/api/use-online-command";
 
 import { RolePicker } from "./role-picker";
+
+const formSchema = inviteSchema.pick({ role: true });
 
 export function RoleDialog({
   member,
@@ -14,22 +16,24 @@ export function RoleDialog({
   member: Member;
   onClose: () => void;
 }): ReactNode {
-  const [role, setRole] = useState(member.role);
-  const changeRole = useOnlineCommand(api =>
-    api.team.changeRole({ id: member.id, role }),
-  );
-
   return (
-    <FormDialog
+    <CommandDialog
       title="Change role"
       submitLabel="Save"
-      isDirty={false}
-      isSubmitting={changeRole.isPending}
-      onSubmit={() => changeRole.mutate(undefined, { onSuccess: onClose })}
+      schema={formSchema}
+      defaultValues={{ role: member.role }}
+      runCommand={(api, { role }) =>
+        api.team.changeRole({ id: member.id, role })
+      }
+      confirmsDiscard={false}
       onClose={onClose}
     >
-      <Text className="text-muted">{`It applies to ${member.name || member.email} at once, on every device.`}</Text>
-      <RolePicker value={role} onChange={setRole} />
-    </FormDialog>
+      {({ control }) => (
+        <>
+          <Text className="text-muted">{`It applies to ${member.name || member.email} at once, on every device.`}</Text>
+          <RolePicker control={control} name="role" />
+        </>
+      )}
+    </CommandDialog>
   );
 }

@@ -1,23 +1,24 @@
 import type { ReactNode } from "react";
+import {
+  type FieldValues,
+  type UseControllerProps,
+  useController,
+} from "react-hook-form";
 import { Pressable, View } from "react-native";
 
 import {
   ROLE_DESCRIPTIONS,
   ROLE_LABELS,
-  type Role,
   roleSchema,
 } from "@lotwright/core/permissions";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { mergeClasses } from "@/lib/class-names";
 
-export function RolePicker({
-  value,
-  onChange,
-}: {
-  value: Role;
-  onChange: (role: Role) => void;
-}): ReactNode {
+export function RolePicker<Values extends FieldValues>(
+  props: UseControllerProps<Values>,
+): ReactNode {
+  const { value, onChange } = useController(props).field;
   return (
     <View role="radiogroup" aria-label="Role" className="gap-2">
       {roleSchema.options.map(role => (
