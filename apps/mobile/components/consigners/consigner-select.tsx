@@ -1,16 +1,17 @@
 import { type ReactNode, useState } from "react";
 
-import { SelectField } from "@/components/ui/select-field";
+import {
+  SelectField,
+  type SelectFieldProps,
+} from "@/components/ui/select-field";
 import { useRows } from "@/lib/sync/hooks";
 
 import { ConsignerFormDialog } from "./consigner-form-dialog";
 
-type ConsignerSelectProps = {
-  auctionId: string;
-  value: string | null;
-  onChange: (consignerId: string | null) => void;
-  disabled?: boolean;
-};
+type ConsignerSelectProps = Omit<
+  SelectFieldProps<string | null>,
+  "label" | "options" | "extraAction"
+> & { auctionId: string };
 
 export function ConsignerSelect({
   auctionId,

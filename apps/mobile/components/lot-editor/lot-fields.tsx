@@ -9,9 +9,9 @@ import { ConsignerSelect } from "@/components/consigners/consigner-select";
 import { ClaimList } from "@/components/describing/claim-list";
 import { TitleSuggestions } from "@/components/library/title-suggestions";
 import { LotStatusBadge } from "@/components/lots/lot-status-badge";
+import { useFieldPresence } from "@/components/team/use-field-presence";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
-import { SwitchField } from "@/components/ui/switch-field";
 import { Text } from "@/components/ui/text";
 import { updateLot } from "@/lib/catalog/lot-actions";
 import { usePermission, useWritePermission } from "@/lib/session/hooks";
@@ -19,6 +19,7 @@ import { useReplica } from "@/lib/sync/hooks";
 
 import { AiTextActions } from "./ai-text-actions";
 import { LotInput } from "./lot-input";
+import { PricedPerItemSwitch } from "./priced-per-item-switch";
 
 export function TextFields({ lot }: { lot: Lot }): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
@@ -71,6 +72,7 @@ export function TextFields({ lot }: { lot: Lot }): ReactNode {
 
 export function MainFields({ lot }: { lot: Lot }): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
+  const consignerPresenceProps = useFieldPresence(lot.id, "consignerId");
 
   return (
     <>
@@ -107,6 +109,7 @@ export function MainFields({ lot }: { lot: Lot }): ReactNode {
         value={lot.consignerId}
         disabled={!canEdit}
         onChange={consignerId => updateLot(lot, { consignerId })}
+        {...consignerPresenceProps}
       />
       <View className="flex-row gap-2">
         <LotInput
@@ -135,7 +138,6 @@ const useDetailsStore = create(() => ({ isExpanded: false }));
 
 export function MoreDetails({ lot }: { lot: Lot }): ReactNode {
   const { isExpanded } = useDetailsStore();
-  const canEdit = useWritePermission("lot.edit", lot.auctionId);
   const canReadReserve = usePermission("confidential.read");
 
   return (
@@ -175,13 +177,7 @@ export function MoreDetails({ lot }: { lot: Lot }): ReactNode {
           {canReadReserve && (
             <LotInput lot={lot} name="reserve" label="Reserve" />
           )}
-          <SwitchField
-            label="Priced per item"
-            hint="Bids and estimates are for each item, not the whole lot."
-            value={lot.isPricedPerItem}
-            disabled={!canEdit}
-            onChange={isPricedPerItem => updateLot(lot, { isPricedPerItem })}
-          />
+          <PricedPerItemSwitch lot={lot} />
           <LotInput
             multiline
             lot={lot}

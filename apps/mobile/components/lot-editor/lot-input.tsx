@@ -28,7 +28,7 @@ export function LotInput({ lot, name, ...props }: LotInputProps): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
   const { inputMode, saveOn, formatValue } = LOT_FIELD_CODECS[name];
   const value = lot[name];
-  const presenceProps = useFieldPresence(lot.id, name, props.style);
+  const presenceProps = useFieldPresence(lot.id, name);
 
   return (
     <AutosaveField

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { formatSaleResult, type Lot } from "@lotwright/core/entities/lot";
+import { useFieldPresence } from "@/components/team/use-field-presence";
 import { SelectField } from "@/components/ui/select-field";
 import { updateLot } from "@/lib/catalog/lot-actions";
 import { useWritePermission } from "@/lib/session/hooks";
@@ -17,6 +18,7 @@ const RESULT_OPTIONS = ([null, "sold", "unsold", "pending"] as const).map(
 
 export function ResultFields({ lot }: { lot: Lot }): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
+  const presenceProps = useFieldPresence(lot.id, "saleResult");
   return (
     <View className="flex-row gap-2">
       <SelectField
@@ -26,6 +28,7 @@ export function ResultFields({ lot }: { lot: Lot }): ReactNode {
         disabled={!canEdit}
         onChange={saleResult => updateLot(lot, { saleResult })}
         className="flex-1"
+        {...presenceProps}
       />
       <LotInput
         lot={lot}

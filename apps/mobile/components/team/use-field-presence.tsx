@@ -1,26 +1,18 @@
-import { useEffect } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect } from "react";
 
-import { Text } from "@/components/ui/text";
-import type { TextFieldProps } from "@/components/ui/text-field";
-import { usePresentMembers } from "@/lib/presence/hooks";
 import { getWorkspace } from "@/lib/session/workspace";
 
-import { getMemberColor } from "./avatar";
+import { EditorMarker } from "./editor-marker";
 
-type PresenceProps = Pick<
-  TextFieldProps,
-  "onFocus" | "onBlur" | "trailing" | "style"
->;
+type PresenceProps = {
+  onFocus: () => void;
+  onBlur: () => void;
+  overlay: ReactNode;
+};
 
-/** Returns the text field props that announce its focus and mark a colleague's. */
-export function useFieldPresence(
-  lotId: string,
-  field: string,
-  style: TextFieldProps["style"],
-): PresenceProps {
+/** Returns the field props that announce its focus and mark a colleague's. */
+export function useFieldPresence(lotId: string, field: string): PresenceProps {
   const { presence } = getWorkspace();
-  const [editor] = usePresentMembers({ lotId, field });
 
   // Unmounting fires no blur event.
   useEffect(
@@ -28,29 +20,9 @@ export function useFieldPresence(
     [presence, lotId, field],
   );
 
-  const handlers = {
+  return {
     onFocus: () => presence.focusField({ lotId, field }),
     onBlur: () => presence.blurField({ lotId, field }),
-  };
-  if (!editor) return handlers;
-
-  const color = getMemberColor(editor);
-  return {
-    ...handlers,
-    style: [style, { boxShadow: `0 0 0 2px ${color}` }],
-    trailing: (
-      <View
-        pointerEvents="none"
-        className="-mt-2 mr-2 max-w-40 rounded-full px-2"
-        style={{ backgroundColor: color }}
-      >
-        <Text
-          numberOfLines={1}
-          className="font-semibold text-[11px] text-white leading-[18px]"
-        >
-          {`being edited by ${editor.name.split(" ")[0]}`}
-        </Text>
-      </View>
-    ),
+    overlay: <EditorMarker lotId={lotId} field={field} />,
   };
 }

@@ -14,6 +14,8 @@ export type FieldProps = {
   hint?: string;
   /** Shown at the end of the label's row. */
   accessory?: ReactNode;
+  /** Positioned absolutely within the bounds of the control. */
+  overlay?: ReactNode;
   className?: string;
 };
 
@@ -23,6 +25,7 @@ export function Field({
   error,
   hint,
   accessory,
+  overlay,
   className,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
@@ -32,7 +35,10 @@ export function Field({
         <Text variant="label">{label}</Text>
         {accessory}
       </View>
-      {children}
+      <View className="gap-1">
+        {children}
+        {overlay}
+      </View>
       {error ? (
         <Text role="alert" variant="caption" className="text-danger">
           {error}

@@ -121,10 +121,18 @@ type MenuProps = {
   actions: (Action | false | undefined)[];
   /** Defaults to an ellipsis button. */
   renderTrigger?: (props: MenuTriggerProps) => ReactNode;
+  onOpen?: () => void;
+  onClose?: () => void;
 };
 
 /** A sheet on a phone, and a popover beside its trigger elsewhere. */
-export function Menu({ label, actions, renderTrigger }: MenuProps): ReactNode {
+export function Menu({
+  label,
+  actions,
+  renderTrigger,
+  onOpen,
+  onClose,
+}: MenuProps): ReactNode {
   const isPhone = useLayout() === "phone";
   const triggerRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -132,12 +140,16 @@ export function Menu({ label, actions, renderTrigger }: MenuProps): ReactNode {
   const visibleActions = actions.filter(action => !!action);
   if (visibleActions.length === 0) return null;
 
-  const closeMenu = (): void => setIsOpen(false);
+  function closeMenu(): void {
+    setIsOpen(false);
+    onClose?.();
+  }
   const triggerProps: MenuTriggerProps = {
     ref: triggerRef,
     onPress() {
       setAnchor(undefined);
       setIsOpen(true);
+      onOpen?.();
       triggerRef.current?.measureInWindow((x, y, width, height) =>
         setAnchor({ x, y, width, height }),
       );

@@ -4,11 +4,14 @@ import type { ChoiceProps } from "./chip-group";
 import { Field, FieldButton, type FieldProps } from "./field";
 import { type Action, Menu } from "./menu";
 
-type SelectFieldProps<Value> = FieldProps &
+export type SelectFieldProps<Value> = FieldProps &
   ChoiceProps<Value> & {
     disabled?: boolean;
     /** Listed after the options, such as "New consigner". */
     extraAction?: Action;
+    /** The field counts as focused while its menu is open. */
+    onFocus?: () => void;
+    onBlur?: () => void;
   };
 
 export function SelectField<Value>({
@@ -17,6 +20,8 @@ export function SelectField<Value>({
   onChange,
   disabled,
   extraAction,
+  onFocus,
+  onBlur,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
   const selectedOption = options.find(option => option.value === value);
@@ -31,6 +36,8 @@ export function SelectField<Value>({
       <Menu
         label={fieldProps.label}
         actions={[...optionActions, extraAction]}
+        onOpen={onFocus}
+        onClose={onBlur}
         renderTrigger={triggerProps => (
           <FieldButton
             label={fieldProps.label}

@@ -45,6 +45,7 @@ export function TextField({
   error,
   hint,
   accessory,
+  overlay,
   className,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -54,6 +55,7 @@ export function TextField({
       error={error}
       hint={hint}
       accessory={accessory}
+      overlay={overlay}
       className={className}
     >
       <Input

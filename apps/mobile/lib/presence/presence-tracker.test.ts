@@ -2,7 +2,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 
 import { createMemoryRealtime } from "@lotwright/dev/testing/memory-realtime";
 
-import { PresenceTracker } from "./presence-tracker";
+import { BRIEF_FOCUS_MS, PresenceTracker } from "./presence-tracker";
 
 const HEARTBEAT = {
   type: "presence.heartbeat",
@@ -52,4 +52,18 @@ test("a focused field does not carry over to the next lot", () => {
     lotId: "lot-2",
     field: null,
   });
+});
+
+test("a brief focus returns to the field that still has the focus", () => {
+  const { realtime, tracker } = startTracker();
+  tracker.setLocation("auction", "lot-1");
+  tracker.focusField({ lotId: "lot-1", field: "title" });
+  tracker.focusFieldBriefly({ lotId: "lot-1", field: "isPricedPerItem" });
+  vi.advanceTimersByTime(BRIEF_FOCUS_MS);
+  expect(realtime.sentEvents.map(event => event.field)).toEqual([
+    null,
+    "title",
+    "isPricedPerItem",
+    "title",
+  ]);
 });

@@ -9,7 +9,9 @@ import {
 import type { RealtimeChannel, RealtimeEvent } from "@/lib/sync/sync-adapters";
 
 type PresenceState = { peers: readonly PresenceEvent[] };
-type FocusedField = { lotId: string; field: string };
+export type FocusedField = { lotId: string; field: string };
+
+export const BRIEF_FOCUS_MS = 3000;
 
 /** Announces where this device is, and holds the locations of colleagues. */
 export class PresenceTracker {
@@ -24,7 +26,8 @@ export class PresenceTracker {
     auctionId: null,
     lotId: null,
   };
-  private focusedField: FocusedField | null = null;
+  /** The last one is announced. A text field keeps its focus under a menu or a switch. */
+  private focusedFields: FocusedField[] = [];
 
   constructor(
     private readonly realtime: RealtimeChannel,
@@ -53,14 +56,22 @@ export class PresenceTracker {
   }
 
   focusField(focusedField: FocusedField): void {
-    this.focusedField = focusedField;
+    this.focusedFields.push(focusedField);
     this.sendLocation("field.focus");
   }
 
+  /** For a control that never holds the focus on a touch screen, such as a switch. */
+  focusFieldBriefly(focusedField: FocusedField): void {
+    this.focusField(focusedField);
+    setTimeout(() => this.blurField(focusedField), BRIEF_FOCUS_MS);
+  }
+
   blurField({ lotId, field }: FocusedField): void {
-    if (this.focusedField?.lotId !== lotId || this.focusedField.field !== field)
-      return;
-    this.focusedField = null;
+    const remainingFields = this.focusedFields.filter(
+      other => other.lotId !== lotId || other.field !== field,
+    );
+    if (remainingFields.length === this.focusedFields.length) return;
+    this.focusedFields = remainingFields;
     this.sendLocation("field.blur");
   }
 
@@ -69,7 +80,8 @@ export class PresenceTracker {
   }
 
   private sendLocation(type: LocationEvent["type"]): void {
-    const { location, focusedField } = this;
+    const { location } = this;
+    const focusedField = this.focusedFields.at(-1);
     const field =
       focusedField?.lotId === location.lotId ? focusedField.field : null;
     this.realtime.sendEvent({ type, ...location, field });
