@@ -6,9 +6,10 @@ import {
   type JsonSchema,
 } from "./contract-routes";
 import { createWavFile } from "./test-audio";
-import { createJpeg, uploadTestPhoto } from "./test-catalog";
-import { runTestImport } from "./test-imports";
-import { generateEmail, type TestUser } from "./test-users";
+import { createJpeg, createTestLot, uploadTestPhoto } from "./test-catalog";
+import { buildImportInput, runTestImport } from "./test-imports";
+import { generateEmail, TEST_PASSWORD, type TestUser } from "./test-users";
+import { waitUntil } from "./wait-until";
 
 /** Creates the resources that a plain `POST /<resource>s` does not make usable. */
 const RESOURCE_FACTORIES: Record<
@@ -37,6 +38,28 @@ const RESOURCE_FACTORIES: Record<
     (await uploadTestPhoto(inputs.admin, await inputs.getResourceId("lot"))).id,
 };
 
+async function createLotWithPhoto(inputs: RouteInputs): Promise<string> {
+  await inputs.getResourceId("photo");
+  return inputs.getResourceId("lot");
+}
+
+async function createDescribedLot(inputs: RouteInputs): Promise<string> {
+  const { api } = inputs.admin;
+  const id = await createLotWithPhoto(inputs);
+  await api.describing.describeLot({ id });
+  await waitUntil(
+    `lot ${id} is described`,
+    async () => (await api.lot.get({ id })).aiStatus === "done",
+  );
+  return id;
+}
+
+/** Whole inputs, for routes that need a field which their schema marks as optional. */
+const INPUT_FACTORIES: Record<string, () => unknown> = {
+  "POST /imports": () => buildImportInput("Lot\n1"),
+  "POST /imports/preview": () => buildImportInput("Lot\n1"),
+};
+
 /** Values that a schema cannot describe, keyed by "<route> <field>" or by field. */
 const FIELD_FACTORIES: Record<string, (inputs: RouteInputs) => unknown> = {
   "POST /transcribe file": () => createWavFile(),
@@ -48,6 +71,20 @@ const FIELD_FACTORIES: Record<string, (inputs: RouteInputs) => unknown> = {
       input: { auctionId: await inputs.getResourceId("auction") },
     },
   ],
+  "POST /lots/{id}/describe id": createLotWithPhoto,
+  "POST /lots/{id}/describe/preview id": createLotWithPhoto,
+  "POST /lots/{id}/restore-text id": createDescribedLot,
+  "POST /auctions/{id}/text id": async inputs => {
+    const auctionId = await inputs.getResourceId("auction");
+    await createTestLot(inputs.admin, { auctionId, title: "Oak chair" });
+    return auctionId;
+  },
+  "POST /relistings lotIds": async ({ admin }) => [
+    (await createTestLot(admin, { saleResult: "unsold" })).id,
+  ],
+  currentPassword: () => TEST_PASSWORD,
+  password: () => TEST_PASSWORD,
+  uploadKey: () => randomUUID(),
   email: generateEmail,
   file: async () => new File([new Uint8Array(await createJpeg())], "photo.jpg"),
   scope: inputs => inputs.getResourceId("auction"),
@@ -74,8 +111,11 @@ export class RouteInputs {
 
   constructor(readonly admin: TestUser) {}
 
-  buildInput(route: ContractRoute): Promise<unknown> {
-    return this.buildValue(route, "", route.inputSchema);
+  async buildInput(route: ContractRoute): Promise<unknown> {
+    return (
+      INPUT_FACTORIES[route.name]?.() ??
+      this.buildValue(route, "", route.inputSchema)
+    );
   }
 
   async getResourceId(resource: string): Promise<string> {

@@ -13,10 +13,8 @@ import {
   uploadTestPhoto,
 } from "@lotwright/dev/testing/test-catalog";
 import { startTestServer } from "@lotwright/dev/testing/test-server";
-import { createTeam } from "@lotwright/dev/testing/test-users";
-
-/** A permitted call may still fail on a business rule or an external service. */
-const PERMITTED_STATUSES = [200, 400, 409, 501, 502];
+import { createTeam, TEST_PASSWORD } from "@lotwright/dev/testing/test-users";
+import { hashPassword } from "@/api/domains/accounts/passwords";
 
 const modelServer = await startModelServer();
 const server = await startTestServer({
@@ -27,6 +25,22 @@ const server = await startTestServer({
   },
 });
 afterAll(() => server.close().then(() => modelServer.close()));
+
+const passwordHash = await hashPassword(TEST_PASSWORD);
+
+/** Like `createTeam`, but each member can confirm a request with TEST_PASSWORD. */
+async function createTeamWithLogins(roles) {
+  const team = await createTeam(server, roles);
+  await server.context.pool.query(
+    `with logins as (
+       insert into users (id, email, password_hash)
+       select id, email, $2 from members where company_id = $1
+     )
+     update members set user_id = id where company_id = $1`,
+    [team[0].member.companyId, passwordHash],
+  );
+  return team;
+}
 
 async function callRoute(route, api, input) {
   try {
@@ -54,42 +68,44 @@ test("only the health check and the ways to sign in are public", () => {
 test.each(CONTRACT_ROUTES.filter(route => route.permission !== "public"))(
   "$name admits only its company's permitted roles",
   async route => {
-    const [owner, removedAdmin, ...colleagues] = await createTeam(server, [
+    const [owner, removedAdmin, ...colleagues] = await createTeamWithLogins([
       "admin",
       "admin",
       ...roleSchema.options,
     ]);
-    const [outsider] = await createTeam(server, ["admin"]);
+    // With a second administrator, the outsider may delete their own account.
+    const [outsider] = await createTeamWithLogins(["admin", "admin"]);
     await owner.api.team.removeMember({ id: removedAdmin.member.id });
     const inputs = new RouteInputs(owner);
-    const input = await inputs.buildInput(route);
+    const sharedInput = await inputs.buildInput(route);
 
-    async function expectStatus(callerName, api, expectedStatuses) {
+    async function expectStatus(callerName, api, input, expectedStatus) {
       const { status, body } = await callRoute(route, api, input);
-      expect(status, `${callerName}: ${body}`).toBeOneOf(expectedStatuses);
+      expect(status, `${callerName}: ${body}`).toBe(expectedStatus);
       return body;
     }
 
-    await expectStatus(
-      "anonymous",
-      createApiClient({ baseUrl: server.url }),
-      [401],
-    );
-    await expectStatus("removed", removedAdmin.api, [401]);
+    const anonymousApi = createApiClient({ baseUrl: server.url });
+    await expectStatus("anonymous", anonymousApi, sharedInput, 401);
+    await expectStatus("removed", removedAdmin.api, sharedInput, 401);
+    // An input without ids addresses the caller's own company.
     const outsiderBody = await expectStatus(
       "outsider",
       outsider.api,
-      inputs.idsByResource.size > 0 ? [404] : PERMITTED_STATUSES,
+      sharedInput,
+      inputs.idsByResource.size > 0 ? 404 : 200,
     );
     expect(outsiderBody).not.toContain(owner.member.companyId);
-    for (const { api, member } of colleagues)
-      await expectStatus(
-        member.role,
-        api,
-        hasPermission(member.role, route.permission)
-          ? PERMITTED_STATUSES
-          : [403],
-      );
+
+    const isPermitted = ({ member }) =>
+      hasPermission(member.role, route.permission);
+    for (const { api, member } of colleagues.filter(user => !isPermitted(user)))
+      await expectStatus(member.role, api, sharedInput, 403);
+    for (const { api, member } of colleagues.filter(isPermitted)) {
+      // A successful call can delete the rows or take the names in its input.
+      const ownInput = await new RouteInputs(owner).buildInput(route);
+      await expectStatus(member.role, api, ownInput, 200);
+    }
   },
 );
 
