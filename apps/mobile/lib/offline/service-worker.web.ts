@@ -1,19 +1,15 @@
 import { showToast } from "@/lib/toast";
 
-function offerUpdate({ waiting }: ServiceWorkerRegistration): void {
-  if (!waiting) return;
-  showToast({
-    message: "A new version of Lotwright is ready",
-    action: {
-      label: "Reload",
-      onPress() {
-        navigator.serviceWorker.addEventListener("controllerchange", () =>
-          location.reload(),
-        );
-        waiting.postMessage({ type: "SKIP_WAITING" });
-      },
-    },
-  });
+function reloadIntoUpdate({ waiting }: ServiceWorkerRegistration): void {
+  if (waiting) {
+    navigator.serviceWorker.addEventListener("controllerchange", () =>
+      location.reload(),
+    );
+    waiting.postMessage({ type: "SKIP_WAITING" });
+  } else {
+    // Another tab has already activated the update.
+    location.reload();
+  }
 }
 
 /** Caches the app for offline use. A new version waits for the user, or for every tab to close. */
@@ -23,12 +19,31 @@ export async function registerServiceWorker(): Promise<void> {
 
   await navigator.serviceWorker.register("/service-worker.js");
   const registration = await navigator.serviceWorker.ready;
-  const watchInstallation = (): void =>
-    registration.installing?.addEventListener("statechange", () =>
-      offerUpdate(registration),
-    );
+  const initialWorker = registration.active;
 
-  offerUpdate(registration);
+  function offerUpdate(): void {
+    if (!registration.waiting && registration.active === initialWorker) return;
+    showToast({
+      message: "A new version of Lotwright is ready",
+      action: {
+        label: "Reload",
+        onPress: () => reloadIntoUpdate(registration),
+      },
+    });
+  }
+
+  function watchInstallation(): void {
+    registration.installing?.addEventListener("statechange", offerUpdate);
+  }
+
+  offerUpdate();
   watchInstallation();
   registration.addEventListener("updatefound", watchInstallation);
+  // A browser checks on page loads, which an installed app can go days without.
+  document.addEventListener("visibilitychange", () => {
+    if (document.hidden) return;
+    offerUpdate();
+    // The check rejects while offline, and the next one replaces it.
+    registration.update().catch(() => {});
+  });
 }
