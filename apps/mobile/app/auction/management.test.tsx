@@ -30,6 +30,7 @@ test.each([
   ["auction/auction-1/consigners", "MIL · 1 lot · 1 sold for $50"],
   ["auction/auction-1/consigner/mil", "$45.00"],
   ["auction/auction-1/deleted", "30 days left"],
+  ["auction/auction-1/export", "Before you upload"],
   ["deleted", "Old Sale"],
   ["merge/auction-1,auction-2", "4 lots"],
 ])("%s shows %s", async (path, expectedText) => {

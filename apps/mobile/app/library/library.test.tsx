@@ -28,6 +28,13 @@ test("a saved lot opens from its folder", async () => {
   expect(await screen.findByText(/^Saved by Ada/)).toBeOnTheScreen();
 });
 
+test("an auction's Add from library lists the folders", async () => {
+  await renderApp("auction/auction-1/library", { records });
+  expect(
+    await screen.findByLabelText("Lighting, 1 saved lot"),
+  ).toBeOnTheScreen();
+});
+
 test("a saved photo opens in the crop editor", async () => {
   await renderApp("saved-lot/saved-lot-1/photo/saved-photo-1", { records });
   expect(await screen.findByText("Saved lot · 1 of 1")).toBeOnTheScreen();
