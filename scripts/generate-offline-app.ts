@@ -28,7 +28,10 @@ const { warnings } = await generateSW({
   sourcemap: false,
   clientsClaim: true,
   navigateFallback: "/index.html",
-  navigateFallbackDenylist: [/[?&]signature=/, /^\/(health|openapi\.json)/],
+  navigateFallbackDenylist: [
+    /[?&]signature=/,
+    /^\/(health|openapi\.json|\.well-known)/,
+  ],
   runtimeCaching: [
     {
       urlPattern: /\/media\/[^?]+\?size=(thumbnail|preview)&/,

@@ -6,6 +6,30 @@ import type { ExpoConfig } from "expo/config";
 const APPLICATION_ID = "com.lotwright.app";
 const BRAND_COLOR = "#0b3f84";
 
+/** The paths of mailed links. iOS reads the same list from the API's app-links.ts. */
+const APP_LINK_PATHS = ["/invite", "/reset-password"];
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// A development build gets the URL from the bundler that it connects to.
+const buildProfile = process.env.EAS_BUILD_PROFILE ?? "development";
+const httpsHost = apiUrl?.startsWith("https://")
+  ? new URL(apiUrl).hostname
+  : undefined;
+if (!httpsHost && buildProfile !== "development")
+  throw new Error(
+    `Set EXPO_PUBLIC_API_URL to an https:// URL in the ${buildProfile} profile of eas.json`,
+  );
+const appLinkFilter = {
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: APP_LINK_PATHS.map(path => ({
+    scheme: "https",
+    host: httpsHost,
+    path,
+  })),
+};
+
 function findFile(path: string): string | undefined {
   return existsSync(resolve(__dirname, path)) ? path : undefined;
 }
@@ -16,9 +40,9 @@ const androidFirebaseFile = findFile(
 const iosFirebaseFile = findFile(
   process.env.GOOGLE_SERVICE_INFO_PLIST ?? "./GoogleService-Info.plist",
 );
-// These plugins throw if either file is missing.
+// These plugins throw when building for a platform whose file is missing.
 const firebasePlugins =
-  androidFirebaseFile && iosFirebaseFile
+  androidFirebaseFile || iosFirebaseFile
     ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
     : [];
 
@@ -33,10 +57,13 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     googleServicesFile: iosFirebaseFile,
+    associatedDomains: httpsHost ? [`applinks:${httpsHost}`] : undefined,
   },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: androidFirebaseFile,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    intentFilters: httpsHost ? [appLinkFilter] : undefined,
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",
       backgroundColor: BRAND_COLOR,
@@ -52,7 +79,7 @@ const config: ExpoConfig = {
     // Firebase's Swift packages require dynamic linkage.
     ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
     "@react-native-community/datetimepicker",
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
     [
       "expo-audio",
@@ -64,7 +91,10 @@ const config: ExpoConfig = {
     ],
     [
       "expo-camera",
-      { cameraPermission: "Lotwright uses the camera to photograph lots." },
+      {
+        cameraPermission:
+          "Lotwright uses the camera to photograph lots and scan barcodes.",
+      },
     ],
     [
       "expo-image-picker",

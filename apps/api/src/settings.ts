@@ -11,6 +11,25 @@ const feedUrlSchema = httpUrlSchema.includes(
   "Expected {id} where the auction ID goes",
 );
 
+const fingerprintListSchema = z
+  .string()
+  .transform(list =>
+    list
+      .trim()
+      .toUpperCase()
+      .split(/[\s,]+/),
+  )
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(
+          /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+          "Expected a SHA-256 fingerprint: 32 hex pairs joined by colons",
+        ),
+    ),
+  );
+
 const S3_SETTING_NAMES = [
   "S3_ENDPOINT",
   "S3_BUCKET",
@@ -45,6 +64,15 @@ const settingsSchema = z
       })
       .optional(),
     MAIL_FROM: z.string().optional(),
+    IOS_APP_ID: z
+      .string()
+      .regex(
+        /^[A-Z\d]{10}\.[\w.-]+$/,
+        "Expected a team ID and a bundle ID, such as ABCDE12345.com.example.lots",
+      )
+      .optional(),
+    ANDROID_PACKAGE: z.string().optional(),
+    ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
     HIBID_FEED_URL: feedUrlSchema.optional(),
     LIVEAUCTIONEERS_FEED_URL: feedUrlSchema.optional(),
     IMPORT_ALLOWED_HOSTS: z
@@ -79,6 +107,12 @@ const settingsSchema = z
     settings =>
       !settings.SMTP_URL || (settings.MAIL_FROM && settings.PUBLIC_URL),
     "MAIL_FROM and PUBLIC_URL are required when SMTP_URL is set",
+  )
+  .refine(
+    settings =>
+      Boolean(settings.ANDROID_PACKAGE) ===
+      Boolean(settings.ANDROID_CERT_FINGERPRINTS),
+    "Set both ANDROID_PACKAGE and ANDROID_CERT_FINGERPRINTS, or neither",
   )
   .refine(settings => !settings.VISION_URL || settings.VISION_MODEL, {
     path: ["VISION_MODEL"],

@@ -8,6 +8,7 @@ import {
 import { createURL } from "expo-linking";
 import { type ReactNode, useEffect, useRef } from "react";
 
+import { getApiBaseUrl } from "@/lib/api/base-url";
 import { useSessionStore } from "@/lib/session/workspace";
 import { useThemeColor } from "@/lib/theme/theme";
 
@@ -71,7 +72,7 @@ export function Navigation({
       initialState={startsAtHome ? HOME_STATE : undefined}
       linking={{
         enabled: true,
-        prefixes: [createURL("/")],
+        prefixes: [createURL("/"), getApiBaseUrl()],
         getStateFromPath: resolveLink,
       }}
       theme={{

@@ -16,7 +16,10 @@ import { BASE_RECORDS, buildRecord } from "./fixtures";
 afterEach(() => useSessionStore.getState().workspace?.stop());
 
 /** Starts the whole app offline at `path`. A `role` of null means signed out. */
-export async function renderApp(path, { role = "admin", records = [] } = {}) {
+export async function renderApp(
+  path,
+  { role = "admin", records = [], linkPrefix = "lotwright://" } = {},
+) {
   const memberRecord = buildRecord("member", {
     id: "member-1",
     name: "Ada",
@@ -38,7 +41,7 @@ export async function renderApp(path, { role = "admin", records = [] } = {}) {
   }
 
   readSecret.mockResolvedValue(role && JSON.stringify(session));
-  Linking.getInitialURL.mockReturnValue(`lotwright://${path}`);
+  Linking.getInitialURL.mockReturnValue(`${linkPrefix}${path}`);
   createDeviceAdapters.mockImplementation(async (_session, onNotice) => ({
     ...storage,
     transport: createTransport(

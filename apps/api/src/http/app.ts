@@ -11,6 +11,7 @@ import { createSocketSession } from "@/api/realtime/socket-session";
 import type { ServerContext } from "@/api/server-context";
 
 import { createApiHandler } from "./api-handler";
+import { createAppLinks } from "./app-links";
 import { limitBodySize } from "./body-limit";
 import { createWebApp } from "./web-app";
 
@@ -47,6 +48,7 @@ export function createHttpApp(
   // Only reads: zlib shares a thread pool with sharp, which would delay writes.
   app.get("*", compress());
   app.use(limitBodySize);
+  app.route("/.well-known", createAppLinks(context.settings));
   app.use(createApiHandler(context));
   if (webDirectory) app.route("/", createWebApp(webDirectory));
 

@@ -25,3 +25,11 @@ test.each([
   await renderApp(path, { role: null });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+test("a mailed link to the server opens its screen", async () => {
+  await renderApp("/reset-password?token=abc", {
+    role: null,
+    linkPrefix: process.env.EXPO_PUBLIC_API_URL,
+  });
+  expect(await screen.findByText("Choose a new password")).toBeOnTheScreen();
+});

@@ -1,0 +1,38 @@
+import { Hono } from "hono";
+
+import type { Settings } from "@/api/settings";
+
+/** The paths of mailed links. Android reads the same list from app.config.ts. */
+const APP_LINK_PATHS = ["/invite", "/reset-password"];
+
+/** Serves the files by which iOS and Android verify that the app may open this host's links. */
+export function createAppLinks({
+  IOS_APP_ID,
+  ANDROID_PACKAGE,
+  ANDROID_CERT_FINGERPRINTS,
+}: Settings): Hono {
+  const app = new Hono();
+
+  app.get("/apple-app-site-association", honoContext => {
+    if (!IOS_APP_ID) return honoContext.notFound();
+    const components = APP_LINK_PATHS.map(path => ({ "/": path }));
+    return honoContext.json({
+      applinks: { details: [{ appIDs: [IOS_APP_ID], components }] },
+    });
+  });
+
+  app.get("/assetlinks.json", honoContext => {
+    if (!ANDROID_PACKAGE) return honoContext.notFound();
+    return honoContext.json([
+      {
+        relation: ["delegate_permission/common.handle_all_urls"],
+        target: {
+          namespace: "android_app",
+          package_name: ANDROID_PACKAGE,
+          sha256_cert_fingerprints: ANDROID_CERT_FINGERPRINTS,
+        },
+      },
+    ]);
+  });
+  return app;
+}
