@@ -49,6 +49,8 @@ export function Overlay({
             style={[{ flex: 1 }, containerStyle]}
           >
             <DialogPrimitive.Content
+              // The default claims each touch, which blocks a nested ScrollView on phones.
+              onStartShouldSetResponder={undefined}
               onOpenAutoFocus={focusDialog}
               onInteractOutside={event => event.preventDefault()}
             >

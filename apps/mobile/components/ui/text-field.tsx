@@ -7,6 +7,7 @@ import { useThemeColor } from "@/lib/theme/theme";
 import { IconButton } from "./button";
 import { Field, type FieldProps } from "./field";
 import { Icon } from "./icon";
+import { useTypedText } from "./use-typed-text";
 
 type InputProps = TextInputProps & {
   /** An IconButton shown inside the input's end. */
@@ -16,6 +17,7 @@ type InputProps = TextInputProps & {
 
 function Input({ trailing, className, ...props }: InputProps): ReactNode {
   const placeholderColor = useThemeColor("muted");
+  const valueProps = useTypedText(props);
   return (
     <View>
       <TextInput
@@ -30,6 +32,7 @@ function Input({ trailing, className, ...props }: InputProps): ReactNode {
           className,
         )}
         {...props}
+        {...valueProps}
       />
       {trailing ? (
         <View className="absolute top-0 right-0">{trailing}</View>
