@@ -8,6 +8,7 @@ import { ScreenHeader } from "@/components/layout/screen-header";
 import { UnavailableScreen } from "@/components/layout/unavailable-screen";
 import { Text } from "@/components/ui/text";
 import { mergeClasses } from "@/lib/class-names";
+import { useBackButton } from "@/lib/device/use-back-button";
 import { usePermission } from "@/lib/session/hooks";
 import { useCompanyScopeStatus, useRow } from "@/lib/sync/hooks";
 
@@ -66,6 +67,8 @@ function ImportWizard({ auctionId, type }: ImportParams): ReactNode {
     draft,
     updateDraft: patch => setDraft(current => ({ ...current, ...patch })),
   };
+  const previousStep = STEPS[STEPS.indexOf(step) - 1];
+  useBackButton(previousStep ? () => setStep(previousStep) : null);
 
   return (
     <Screen className="max-w-3xl">

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Text } from "@/components/ui/text";
 import { endSelection, updateLotListState } from "@/lib/catalog/lot-list-store";
+import { useBackButton } from "@/lib/device/use-back-button";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
 
 type SelectionHeaderProps = {
@@ -28,6 +29,7 @@ export function SelectionHeader({
   }
 
   useShortcuts({ Escape: () => endSelection(auctionId) });
+  useBackButton(() => endSelection(auctionId));
 
   return (
     <View className="flex-row items-center border-line border-b px-px">

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useAutoCropBatch } from "@/lib/catalog/auto-crop-batch";
 import { usePhotoGroups } from "@/lib/catalog/use-photo-groups";
+import { useBackButton } from "@/lib/device/use-back-button";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
 import { useWritePermission } from "@/lib/session/hooks";
 
@@ -63,6 +64,7 @@ export function PhotoBrowser({ auctionId }: { auctionId: string }): ReactNode {
     "mod+a": canEdit ? selectAll : undefined,
     Escape: clearSelection,
   });
+  useBackButton(hasSelection ? clearSelection : null);
 
   return (
     <Screen>
