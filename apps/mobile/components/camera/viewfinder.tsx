@@ -67,6 +67,8 @@ export function Viewfinder({
       enableTorch={isTorchOn}
       zoom={zoom}
       ratio="4:3"
+      // Otherwise iOS saves a landscape shot sideways while rotation is locked.
+      responsiveOrientationWhenOrientationLocked
       barcodeScannerSettings={{ barcodeTypes: barcodeScanning?.formats ?? [] }}
       onBarcodeScanned={barcodeScanning && reportBarcode}
       onCameraReady={() =>

@@ -1,5 +1,9 @@
 import { File, Paths } from "expo-file-system";
-import { printAsync, printToFileAsync } from "expo-print";
+import {
+  type FilePrintOptions,
+  printAsync,
+  printToFileAsync,
+} from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 import {
@@ -10,11 +14,18 @@ import {
 /** iOS rejects with this code when the user dismisses the print dialog. */
 const PRINT_CANCELED_CODE = "ERR_PRINT_INCOMPLETE";
 
-export async function printDocument({
+/** In points. iOS takes margins from this option, and Android from the `@page` rule. */
+const IOS_MARGINS = { top: 24, right: 24, bottom: 24, left: 24 };
+
+function getPrintOptions({
   markup,
   paperSize,
-}: PrintDocument): Promise<void> {
-  await printAsync({ html: markup, ...PAPER_SIZES[paperSize] }).catch(
+}: PrintDocument): FilePrintOptions {
+  return { html: markup, margins: IOS_MARGINS, ...PAPER_SIZES[paperSize] };
+}
+
+export async function printDocument(document: PrintDocument): Promise<void> {
+  await printAsync(getPrintOptions(document)).catch(
     (error: { code?: string }) => {
       if (error.code !== PRINT_CANCELED_CODE) throw error;
     },
@@ -22,13 +33,10 @@ export async function printDocument({
 }
 
 export async function shareAsPdf(
-  { markup, paperSize }: PrintDocument,
+  document: PrintDocument,
   filename: string,
 ): Promise<void> {
-  const { uri } = await printToFileAsync({
-    html: markup,
-    ...PAPER_SIZES[paperSize],
-  });
+  const { uri } = await printToFileAsync(getPrintOptions(document));
   const namedFile = new File(Paths.cache, filename);
   if (namedFile.exists) namedFile.delete();
   await new File(uri).move(namedFile);
