@@ -20,7 +20,7 @@ export function EditorMarker({ lotId, field }: FocusedField): ReactNode {
       style={{ borderColor: color }}
     >
       <View
-        className="mx-2 -mt-2 max-w-40 rounded-full px-2"
+        className="mx-2 -mt-1.5 max-w-40 rounded-full px-2"
         style={{ backgroundColor: color }}
       >
         <Text
