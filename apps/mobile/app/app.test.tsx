@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 
 import { cameraPermission } from "@/testing/camera-mock";
@@ -34,6 +34,15 @@ test("an auction can be created offline", async () => {
   expect(await screen.findByText("No lots yet")).toBeOnTheScreen();
 });
 
+test("a dialog leaves touches to its scroll view", async () => {
+  await renderApp("");
+  await pressButton("New auction");
+  const dialog = screen.root.find(
+    node => node.type === "View" && node.props.role === "dialog",
+  );
+  expect(dialog.props.onStartShouldSetResponder).toBeUndefined();
+});
+
 test("typing in the lot editor queues one change", async () => {
   await renderApp("auction/auction-1/lot/lot-1");
   await userEvent.type(await screen.findByLabelText("Description"), "Oak");
@@ -66,6 +75,16 @@ test("the shutter adds a photo to the next lot", async () => {
   await pressButton("Take photo");
   expect(await screen.findByText("1 of 24")).toBeOnTheScreen();
   expect(screen.getByText("Lot 2")).toBeOnTheScreen();
+});
+
+test("the camera view keeps the sensor's shape in a square area", async () => {
+  cameraPermission.status = "granted";
+  await renderApp("auction/auction-1/camera");
+  const frame = await screen.findByTestId("sensor-frame");
+  fireEvent(frame, "layout", {
+    nativeEvent: { layout: { width: 400, height: 400 } },
+  });
+  expect(frame).toHaveStyle({ width: 300, height: 400 });
 });
 
 test("a denied camera links to the system settings", async () => {

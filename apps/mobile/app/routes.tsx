@@ -71,7 +71,12 @@ export const RootStack = createNativeStackNavigator({
           screen: BulkUploadScreen,
           linking: "auction/:auctionId/upload",
         },
-        Camera: { screen: CameraScreen, linking: "auction/:auctionId/camera" },
+        Camera: {
+          screen: CameraScreen,
+          linking: "auction/:auctionId/camera",
+          // In landscape, the controls would leave a phone no room for the preview.
+          options: { orientation: "portrait_up" },
+        },
         Export: { screen: ExportScreen, linking: "auction/:auctionId/export" },
         Import: { screen: ImportScreen, linking: "import" },
         ImportProgress: {

@@ -8,6 +8,7 @@ import { AppState, StyleSheet } from "react-native";
 
 import { createSerialQueue } from "@/lib/serial-queue";
 
+import { SensorFrame } from "./sensor-frame";
 import type { ViewfinderProps } from "./viewfinder-props";
 
 const JPEG_QUALITY = 0.92;
@@ -60,22 +61,26 @@ export function Viewfinder({
 
   if (!permission?.granted) return null;
   return (
-    <CameraView
-      ref={cameraRef}
-      facing={facing}
-      flash={isFlashOn ? "on" : "off"}
-      enableTorch={isTorchOn}
-      zoom={zoom}
-      ratio="4:3"
-      // Otherwise iOS saves a landscape shot sideways while rotation is locked.
-      responsiveOrientationWhenOrientationLocked
-      barcodeScannerSettings={{ barcodeTypes: barcodeScanning?.formats ?? [] }}
-      onBarcodeScanned={barcodeScanning && reportBarcode}
-      onCameraReady={() =>
-        onStateChange({ status: "ready", hasFlash: true, hasZoom: true })
-      }
-      onMountError={() => onStateChange({ status: "absent" })}
-      style={StyleSheet.absoluteFill}
-    />
+    <SensorFrame>
+      <CameraView
+        ref={cameraRef}
+        facing={facing}
+        flash={isFlashOn ? "on" : "off"}
+        enableTorch={isTorchOn}
+        zoom={zoom}
+        ratio="4:3"
+        // Otherwise iOS saves a landscape shot sideways while rotation is locked.
+        responsiveOrientationWhenOrientationLocked
+        barcodeScannerSettings={{
+          barcodeTypes: barcodeScanning?.formats ?? [],
+        }}
+        onBarcodeScanned={barcodeScanning && reportBarcode}
+        onCameraReady={() =>
+          onStateChange({ status: "ready", hasFlash: true, hasZoom: true })
+        }
+        onMountError={() => onStateChange({ status: "absent" })}
+        style={StyleSheet.absoluteFill}
+      />
+    </SensorFrame>
   );
 }
