@@ -49,5 +49,9 @@ export default {
         ".dark:root": getCssVariables(PALETTES.dark),
       }),
     ),
+    // NativeWind drops font-variant-numeric, and browsers ignore -rn-* properties.
+    plugin(({ addUtilities }) =>
+      addUtilities({ ".tabular-nums": { "-rn-font-variant": "tabular-nums" } }),
+    ),
   ],
 } satisfies Config;

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { mergeClasses } from "@/lib/class-names";
+import { useLayout } from "@/lib/theme/use-layout";
 import { getCssVariables, PALETTES } from "@/styles/tokens";
 
 type ContainerProps = { className?: string; children: ReactNode };
@@ -15,10 +16,16 @@ type ContainerProps = { className?: string; children: ReactNode };
 /** The root of a signed-in screen: safe-area insets and the sync banner. */
 export function Screen({ className, children }: ContainerProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // In wider layouts the rail covers the left inset.
+  const paddingLeft = useLayout() === "phone" ? insets.left : 0;
   return (
     <View
       className="flex-1 bg-background"
-      style={{ paddingTop: insets.top, paddingRight: insets.right }}
+      style={{
+        paddingTop: insets.top,
+        paddingRight: insets.right,
+        paddingLeft,
+      }}
     >
       <SyncBanner />
       <View className={mergeClasses("w-full flex-1 self-center", className)}>
