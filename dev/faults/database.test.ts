@@ -1,5 +1,8 @@
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 
+import { enqueueJob } from "@/api/jobs/job";
+import { startWorkerPool } from "@/api/jobs/worker-pool";
+
 import { startDatabaseProxy } from "../testing/database-proxy";
 import { blockReplies, startModelServer } from "../testing/model-server";
 import {
@@ -97,4 +100,30 @@ test("sockets are told to pull after the event connection is cut", async () => {
   await expect
     .poll(() => socket.events)
     .toContainEqual({ type: "entity.changed", scopes: null });
+});
+
+test("a worker pool stops after several job completions were lost", async () => {
+  const jobCount = 4;
+  const finishCallbacks = [];
+  const job = {
+    name: "test_job",
+    run: () => new Promise(resolve => finishCallbacks.push(resolve)),
+  };
+  const workerPool = await startWorkerPool(server.context, [job]);
+  for (let index = 0; index < jobCount; index += 1)
+    await enqueueJob(server.context.database, job, {});
+  await expect.poll(() => finishCallbacks.length).toBe(jobCount);
+
+  const logError = vi.spyOn(server.context.logger, "error");
+  proxy.shouldDisconnect = bytes => bytes.includes("complete_job");
+  for (const finishJob of finishCallbacks) {
+    logError.mockClear();
+    finishJob();
+    await expect
+      .poll(() => logError.mock.calls.join())
+      .toContain("Failed to complete jobs");
+  }
+  proxy.shouldDisconnect = () => false;
+
+  await expect(workerPool.stop()).resolves.toBeUndefined();
 });

@@ -1,6 +1,8 @@
 import { EventEmitter } from "node:events";
+import { setTimeout } from "node:timers/promises";
 
 import {
+  type WorkerPool as GraphilePool,
   run,
   type Task,
   type WorkerEvents,
@@ -15,6 +17,9 @@ import type { Job } from "./job";
 
 const WORKER_CONCURRENCY = 16;
 const POLL_INTERVAL_MS = 100;
+/** Lets a finished job's row be deleted, which unlocks the next job of its queue. */
+const QUEUE_UNLOCK_DELAY_MS = 15;
+const SHUTDOWN_TIMEOUT_MS = 1000;
 
 export type WorkerPool = {
   id: string;
@@ -23,6 +28,27 @@ export type WorkerPool = {
   isRunning(): boolean;
   stop(): Promise<void>;
 };
+
+/**
+ * No notification announces a delayed job or the next job of a queue. One worker at a
+ * time looks for those, since a short `pollInterval` would apply to every idle worker.
+ */
+function pollForJobs(workers: GraphilePool, events: WorkerEvents): void {
+  let isActive = true;
+  function nudgeWorker(): void {
+    if (isActive) workers.nudge(1);
+  }
+
+  const pollTimer = setInterval(nudgeWorker, POLL_INTERVAL_MS);
+  events.on("job:start", nudgeWorker);
+  events.on("job:complete", () =>
+    setTimeout(QUEUE_UNLOCK_DELAY_MS).then(nudgeWorker),
+  );
+  events.once("pool:gracefulShutdown", () => {
+    isActive = false;
+    clearInterval(pollTimer);
+  });
+}
 
 /** Starts workers for `jobs`, and holds an advisory lock on the pool's id until it stops. */
 export async function startWorkerPool(
@@ -33,7 +59,18 @@ export async function startWorkerPool(
   const runningJobIds = new Set<string>();
   const events: WorkerEvents = new EventEmitter();
   const poolId = new Promise<string>(resolve => {
-    events.once("pool:create", ({ workerPool }) => resolve(workerPool.id));
+    events.once("pool:create", ({ workerPool }) => {
+      pollForJobs(workerPool, events);
+      resolve(workerPool.id);
+    });
+  });
+  const workersExited = new Promise(resolve => {
+    events.once("pool:gracefulShutdown:complete", resolve);
+    events.once("pool:gracefulShutdown:error", resolve);
+  });
+  let isRunning = true;
+  events.once("pool:gracefulShutdown", () => {
+    isRunning = false;
   });
 
   function createTask(job: Job<never>): Task {
@@ -54,7 +91,6 @@ export async function startWorkerPool(
     pgPool: pool,
     events,
     concurrency: WORKER_CONCURRENCY,
-    pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
     // A failed batched release stops the pool. An unbatched one would crash the process.
@@ -68,11 +104,6 @@ export async function startWorkerPool(
         logger[level === "error" ? "error" : "debug"](message),
     ),
   });
-  let isRunning = true;
-  events.once("stop", () => {
-    isRunning = false;
-  });
-
   const id = await poolId;
   const releasePoolLock = await openPersistentClient(
     settings.DATABASE_URL,
@@ -88,7 +119,10 @@ export async function startWorkerPool(
     isRunning: () => isRunning,
     async stop() {
       // `runner.stop` rejects if the pool has already stopped itself.
-      await Promise.allSettled([runner.stop(), runner.promise]);
+      const shutdown = Promise.allSettled([runner.stop(), runner.promise]);
+      await workersExited;
+      // After two failed batched releases, graphile-worker 0.17 never ends its shutdown.
+      await Promise.race([shutdown, setTimeout(SHUTDOWN_TIMEOUT_MS)]);
       await releasePoolLock();
     },
   };
