@@ -1,12 +1,38 @@
-import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, type SQL, sql } from "drizzle-orm";
 
-import type { EntityName } from "@lotwright/core/entities";
+import { ENTITY_NAMES, type EntityName } from "@lotwright/core/entities";
 import { createApiError } from "@lotwright/core/errors";
 
 import type { Database } from "./connection";
 import { getEntityTable, type StoredRow } from "./entity-tables";
+import { definePreparedQuery } from "./prepared-query";
 
 type ReadOptions = { includeDeleted?: boolean };
+
+type RowQuery = {
+  execute(values: { id: string; companyId: string }): Promise<StoredRow[]>;
+};
+
+function prepareRowQuery(database: Database, entity: EntityName): RowQuery {
+  const table = getEntityTable(entity);
+  return database
+    .select()
+    .from(table)
+    .where(
+      and(
+        eq(table.id, sql.placeholder("id")),
+        eq(table.companyId, sql.placeholder("companyId")),
+      ),
+    )
+    .prepare(`find_${entity}`);
+}
+
+const getRowQueries = definePreparedQuery(
+  database =>
+    Object.fromEntries(
+      ENTITY_NAMES.map(entity => [entity, prepareRowQuery(database, entity)]),
+    ) as Record<EntityName, RowQuery>,
+);
 
 /** Reads synced rows of one company. Another company's id is not found. */
 export class CompanyReader {
@@ -37,14 +63,13 @@ export class CompanyReader {
   async findRow<Name extends EntityName>(
     entity: Name,
     id: string,
-    options?: ReadOptions,
+    { includeDeleted = false }: ReadOptions = {},
   ): Promise<StoredRow<Name> | undefined> {
-    const [row] = await this.listRows(
-      entity,
-      eq(getEntityTable(entity).id, id),
-      options,
-    );
-    return row;
+    const [row] = await getRowQueries(this.database)[entity].execute({
+      id,
+      companyId: this.companyId,
+    });
+    return row?.deletedAt && !includeDeleted ? undefined : row;
   }
 
   /** Gets the live rows in the order of `ids`; throws NOT_FOUND if one is missing. */

@@ -49,11 +49,15 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
 
 function createPooledDatabase(pool: pg.Pool): Database {
   const database: Database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Each instance caches column names and prepared queries, so it is kept with its client.
+  const connections = new WeakMap<pg.PoolClient, Database>();
   // Drizzle never releases a pooled client whose BEGIN fails, so outages would exhaust the pool.
   database.transaction = async (operation, config) => {
     const client = await pool.connect();
     try {
-      const connection: Database = drizzle(client, DRIZZLE_OPTIONS);
+      const connection: Database =
+        connections.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      connections.set(client, connection);
       return await connection.transaction(operation, config);
     } finally {
       client.release();
