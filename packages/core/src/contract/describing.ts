@@ -15,6 +15,8 @@ const describeInputSchema = idInputSchema.extend({
     .describe("Also replace text that a person wrote or approved."),
 });
 
+const lotIdsSchema = z.array(idSchema).max(20_000);
+
 const previewSchema = catalogTextSchema.extend({ isSample: z.boolean() });
 
 export const describingContract = {
@@ -39,14 +41,35 @@ export const describingContract = {
   })
     .input(
       describeInputSchema.extend({
-        lotIds: z
-          .array(idSchema)
-          .max(20_000)
+        lotIds: lotIdsSchema
           .optional()
           .describe("Queue these lots instead, even if already described."),
       }),
     )
-    .output(z.object({ queuedCount: z.int() })),
+    .output(z.object({ queuedCount: z.int(), baseVersion: z.int() })),
+  undoBatch: defineRoute("POST", "/auctions/{id}/describe-all/undo", {
+    permission: "lot.edit",
+    summary: "Cancel lots' descriptions, and revert those that have arrived",
+  })
+    .input(
+      idInputSchema.extend({
+        lotIds: lotIdsSchema,
+        baseVersion: z
+          .int()
+          .min(0)
+          .describe("From the response that queued the lots."),
+        approvedLotIds: lotIdsSchema
+          .optional()
+          .describe("The lots that were approved when they were queued."),
+      }),
+    )
+    .output(z.object({})),
+  finishShooting: defineRoute("POST", "/auctions/{id}/finish-shooting", {
+    permission: "photo.edit",
+    summary: "Auto-describe the caller's last lot without the idle timeout",
+  })
+    .input(idInputSchema)
+    .output(z.object({})),
   stopBatch: defineRoute("POST", "/auctions/{id}/describe-all/stop", {
     permission: "lot.edit",
     summary: "Cancel the batch's unfinished lots and clear aiBatch",

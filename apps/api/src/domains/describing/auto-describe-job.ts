@@ -13,7 +13,12 @@ import { enqueueJob, type Job } from "@/api/jobs/job";
 
 import { addLotsToBatch } from "./commands";
 
-type AutoDescribePayload = { companyId: string; auctionId: string };
+type AutoDescribePayload = {
+  companyId: string;
+  auctionId: string;
+  /** A member who has closed the camera, so that their last lot is finished too. */
+  finishedMemberId?: string;
+};
 
 /** A photographer who adds nothing for this long has finished their last lot. */
 const IDLE_TIMEOUT_MS = 60_000;
@@ -43,6 +48,21 @@ export async function scheduleAutoDescribe(
     await enqueueAutoDescribe(database, { companyId, auctionId }, DEBOUNCE_MS);
 }
 
+export async function finishShooting(
+  reader: CompanyReader,
+  auctionId: string,
+  finishedMemberId: string,
+): Promise<void> {
+  const { database, companyId } = reader;
+  const auction = await reader.getRow("auction", auctionId);
+  if (auction.isAutoDescribeEnabled)
+    await enqueueJob(database, autoDescribeJob, {
+      companyId,
+      auctionId,
+      finishedMemberId,
+    });
+}
+
 function getAddedVersion(photo: StoredRow<"photo">): number {
   return photo.fieldStamps.lotId?.version ?? 0;
 }
@@ -64,10 +84,14 @@ async function listNewPhotos(
 }
 
 /** Lists the lot that each photographer is still shooting. */
-function listActiveLotIds(newPhotos: StoredRow<"photo">[]): string[] {
+function listActiveLotIds(
+  newPhotos: StoredRow<"photo">[],
+  finishedMemberId?: string,
+): string[] {
   const lastPhotoByMember = new Map(
     newPhotos.map(photo => [photo.fieldStamps.lotId?.memberId, photo]),
   );
+  if (finishedMemberId) lastPhotoByMember.delete(finishedMemberId);
   return [...lastPhotoByMember.values()]
     .filter(photo => Date.now() - Date.parse(photo.updatedAt) < IDLE_TIMEOUT_MS)
     .map(photo => photo.lotId);
@@ -78,13 +102,13 @@ export const autoDescribeJob: Job<AutoDescribePayload> = {
   name: "auto_describe",
 
   async run({ database }, payload) {
-    const { companyId, auctionId } = payload;
+    const { companyId, auctionId, finishedMemberId } = payload;
     const reader = new CompanyReader(database, companyId);
     const auction = await reader.findRow("auction", auctionId);
     if (!auction?.isAutoDescribeEnabled) return;
 
     const newPhotos = await listNewPhotos(reader, auction);
-    const activeLotIds = listActiveLotIds(newPhotos);
+    const activeLotIds = listActiveLotIds(newPhotos, finishedMemberId);
     const finishedLotIds = new Set(
       newPhotos
         .map(photo => photo.lotId)
@@ -113,6 +137,10 @@ export const autoDescribeJob: Job<AutoDescribePayload> = {
       );
     });
     if (activeLotIds.length > 0)
-      await enqueueAutoDescribe(database, payload, IDLE_POLL_INTERVAL_MS);
+      await enqueueAutoDescribe(
+        database,
+        { companyId, auctionId },
+        IDLE_POLL_INTERVAL_MS,
+      );
   },
 };

@@ -110,7 +110,7 @@ export async function queueAuctionLots(
     overwrite,
     lotIds,
   }: { id: string; overwrite: boolean; lotIds?: string[] },
-): Promise<{ queuedCount: number }> {
+): Promise<{ queuedCount: number; baseVersion: number }> {
   const auction = await getWritableAuction(writer, id);
   const auctionPhotos = await writer.listRows(
     "photo",
@@ -125,7 +125,7 @@ export async function queueAuctionLots(
       selectedLotIds ? selectedLotIds.has(lot.id) : needsDescription(lot),
     );
   await addLotsToBatch(writer, auction, lots, overwrite);
-  return { queuedCount: lots.length };
+  return { queuedCount: lots.length, baseVersion: writer.versionCounter };
 }
 
 /** Swaps the lot's text with `aiPreviousText`, so that a second call undoes the first. */

@@ -1,3 +1,5 @@
+import { sql } from "drizzle-orm";
+
 import { CompanyReader } from "@/api/db/company-reader";
 import type { Database } from "@/api/db/connection";
 import { runWrite } from "@/api/db/run-write";
@@ -15,7 +17,7 @@ import {
 import { readPromptImages } from "./prompt";
 import {
   claimNextRequest,
-  findUnclaimedRequest,
+  listUnclaimedRequests,
   releaseClaims,
   type WorkerSlot,
 } from "./request-queue";
@@ -24,6 +26,7 @@ export const SLOTS_PER_AUCTION = 3;
 /** After this long a slot yields its worker, so that other auctions get a turn. */
 const TIME_SLICE_MS = 5000;
 const UPLOAD_POLL_INTERVAL_MS = 1000;
+const PRERENDERED_LOT_COUNT = 2 * SLOTS_PER_AUCTION;
 
 /** The slot's own job queue keeps it to one run at a time across processes. */
 function enqueueSlot(
@@ -47,23 +50,22 @@ export async function enqueueAuctionSlots(
     await enqueueSlot(database, { companyId, auctionId, slotIndex });
 }
 
-/** Caches the images of the lot that `slot` is likely to claim next. */
+/** Caches the images of the next lots. The slots share them out by `queuedVersion`, which is consecutive in a batch. */
 async function prerenderNextImages(
   { database, media, logger }: ServerContext,
   slot: WorkerSlot,
 ): Promise<void> {
   try {
-    const request = await findUnclaimedRequest(
+    const reader = new CompanyReader(database, slot.companyId);
+    const requests = await listUnclaimedRequests(
       database,
       slot.auctionId,
-      SLOTS_PER_AUCTION - 1,
+      PRERENDERED_LOT_COUNT,
     );
-    if (request)
-      await readPromptImages(
-        new CompanyReader(database, slot.companyId),
-        media,
-        request.lotId,
-      );
+    for (const { queuedVersion, lotId } of requests) {
+      if (queuedVersion % SLOTS_PER_AUCTION === slot.slotIndex)
+        await readPromptImages(reader, media, lotId);
+    }
   } catch (error) {
     logger.warn({ err: error }, "Prerendering prompt images failed");
   }
@@ -71,13 +73,19 @@ async function prerenderNextImages(
 
 function saveProgress(
   database: Database,
-  { companyId }: WorkerSlot,
+  { companyId, auctionId }: WorkerSlot,
   outcome?: Outcome,
   startedRequest?: DescriptionRequest,
 ): Promise<void> {
-  return runWrite(database, { companyId, memberId: null }, async writer => {
-    if (outcome) await saveOutcome(writer, outcome);
-    if (startedRequest) await markLotRunning(writer, startedRequest);
+  return database.transaction(async transaction => {
+    // The slots queue here, so a person's edit waits for at most one of them at the company lock.
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtext(${`describe:${auctionId}`}))`,
+    );
+    await runWrite(transaction, { companyId, memberId: null }, async writer => {
+      if (outcome) await saveOutcome(writer, outcome);
+      if (startedRequest) await markLotRunning(writer, startedRequest);
+    });
   });
 }
 
@@ -106,7 +114,12 @@ export const describeLotsJob: Job<WorkerSlot> = {
     }
     if (lastOutcome) await saveProgress(database, slot, lastOutcome);
 
-    if (await findUnclaimedRequest(database, slot.auctionId))
+    const [nextRequest] = await listUnclaimedRequests(
+      database,
+      slot.auctionId,
+      1,
+    );
+    if (nextRequest)
       await enqueueSlot(
         database,
         slot,

@@ -76,19 +76,17 @@ export async function releaseClaims(
     );
 }
 
-export async function findUnclaimedRequest(
+export function listUnclaimedRequests(
   database: Database,
   auctionId: string,
-  queueIndex = 0,
-): Promise<DescriptionRequest | undefined> {
-  const [request] = await database
+  limit: number,
+): Promise<DescriptionRequest[]> {
+  return database
     .select()
     .from(requests)
     .where(buildUnclaimedFilter(auctionId))
     .orderBy(...QUEUE_ORDER)
-    .offset(queueIndex)
-    .limit(1);
-  return request;
+    .limit(limit);
 }
 
 export async function hasRequest(

@@ -9,10 +9,12 @@ import {
 } from "@/api/services/vision/vision-service";
 
 import { normalizeAnswer } from "./answer";
+import { finishShooting } from "./auto-describe-job";
 import { queueAuctionLots, queueLot, restoreLotText } from "./commands";
 import { VISION_NOT_CONFIGURED_MESSAGE } from "./outcome";
 import { buildAuctionPrompt, buildLotPrompt } from "./prompt";
 import { stopBatch } from "./stop-batch";
+import { undoBatch } from "./undo-batch";
 
 const procedures = memberProcedures.describing;
 
@@ -61,6 +63,20 @@ export const describingRouter = {
       await stopBatch(writer, input.id);
       return {};
     }),
+  ),
+
+  undoBatch: procedures.undoBatch.handler(({ context, input }) =>
+    context.runWrite(async writer => {
+      await undoBatch(writer, input);
+      return {};
+    }),
+  ),
+
+  finishShooting: procedures.finishShooting.handler(
+    async ({ context, input }) => {
+      await finishShooting(context.reader, input.id, context.actor.memberId);
+      return {};
+    },
   ),
 
   restoreLotText: procedures.restoreLotText.handler(({ context, input }) =>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
+import { formatCount } from "@lotwright/core/text";
 import { ActionBar } from "@/components/layout/screen";
 import { SaveLotsDialog } from "@/components/library/save-lots-dialog";
 import { Button } from "@/components/ui/button";
@@ -10,6 +11,7 @@ import { filterLots } from "@/lib/catalog/lot-filters";
 import { endSelection, useLotListState } from "@/lib/catalog/lot-list-store";
 import { useReplica } from "@/lib/sync/hooks";
 import { type Layout, useLayout } from "@/lib/theme/use-layout";
+import { showUndoToast } from "@/lib/toast";
 
 import { approveLots } from "./approve-lots";
 import { type BulkField, BulkFieldDialog } from "./bulk-field-dialog";
@@ -37,9 +39,10 @@ export function SelectionBar({ auctionId }: { auctionId: string }): ReactNode {
   const [editedField, setEditedField] = useState<BulkField>();
   const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
   const [isConsignerDialogOpen, setIsConsignerDialogOpen] = useState(false);
-  const { describeLots } = useDescribeLots(auctionId, () =>
-    endSelection(auctionId),
-  );
+  const { describeLots } = useDescribeLots(auctionId, (lotCount, undoBatch) => {
+    showUndoToast(`Describing ${formatCount(lotCount, "lot")}`, undoBatch);
+    endSelection(auctionId);
+  });
   const disabled = lots.length === 0;
 
   function deleteSelectedLots(): void {

@@ -28,7 +28,7 @@ async function requestOverwriteChoice(lots: Lot[]): Promise<boolean | null> {
 /** Queues lots as a batch, asking once about edited text. */
 export function useDescribeLots(
   auctionId: string,
-  onQueued?: () => void,
+  onQueued?: (lotCount: number, undoBatch: () => void) => void,
 ): {
   describeLots: (lots: readonly Lot[]) => Promise<void>;
   isRequesting: boolean;
@@ -37,6 +37,16 @@ export function useDescribeLots(
   const command = useOnlineCommand(
     (api, input: { lotIds: string[]; overwrite: boolean }) =>
       api.describing.describeAll({ id: auctionId, ...input }),
+  );
+
+  const undoCommand = useOnlineCommand(
+    (api, { lots, baseVersion }: { lots: Lot[]; baseVersion: number }) =>
+      api.describing.undoBatch({
+        id: auctionId,
+        baseVersion,
+        lotIds: lots.map(lot => lot.id),
+        approvedLotIds: lots.filter(lot => lot.isApproved).map(lot => lot.id),
+      }),
   );
 
   async function describeLots(candidateLots: readonly Lot[]): Promise<void> {
@@ -54,7 +64,12 @@ export function useDescribeLots(
     if (overwrite !== null)
       command.mutate(
         { lotIds: lots.map(lot => lot.id), overwrite },
-        { onSuccess: onQueued },
+        {
+          onSuccess: ({ baseVersion }) =>
+            onQueued?.(lots.length, () =>
+              undoCommand.mutate({ lots, baseVersion }),
+            ),
+        },
       );
   }
 

@@ -39,6 +39,7 @@ const useRangeStore = createPersistedStore<Record<string, number | undefined>>(
 /** Assigns shots to lots. Commands apply in call order, however long a capture takes. */
 export class CaptureSession {
   readonly targetStore: StoreApi<CaptureTarget>;
+  private readonly engine = getEngine();
   private readonly enqueueCommand = createSerialQueue();
 
   constructor(
@@ -63,7 +64,7 @@ export class CaptureSession {
         isProvisional: true,
       };
 
-    const lots = getEngine().replica.listRows(
+    const lots = this.engine.replica.listRows(
       "lot",
       "auctionId",
       this.auctionId,
@@ -92,7 +93,7 @@ export class CaptureSession {
     return this.enqueueCommand(async () => {
       const lot = this.findCurrentLot();
       const lastPhoto =
-        lot && getEngine().replica.listRows("photo", "lotId", lot.id).at(-1);
+        lot && this.engine.replica.listRows("photo", "lotId", lot.id).at(-1);
       if (lastPhoto) deletePhotos([lastPhoto.id]);
     });
   }
@@ -126,8 +127,21 @@ export class CaptureSession {
     return this.enqueueCommand(async () => this.targetNextEmptyLot());
   }
 
+  /** Tells the server that the last lot is complete. If this fails, the server's idle timeout applies. */
+  async finishShooting(): Promise<void> {
+    const { auctionId, engine } = this;
+    if (!engine.replica.findRow("auction", auctionId)?.isAutoDescribeEnabled)
+      return;
+    await this.enqueueCommand(async () => {
+      await engine.flushOutbox();
+      await engine.adapters.transport.api.describing.finishShooting({
+        id: auctionId,
+      });
+    }).catch(error => engine.handleRequestError(error));
+  }
+
   private findCurrentLot(): Lot | undefined {
-    return getEngine().replica.findLiveRow(
+    return this.engine.replica.findLiveRow(
       "lot",
       this.targetStore.getState().lotId,
     );
@@ -151,7 +165,7 @@ export class CaptureSession {
 
   private targetNextEmptyLot(previousLot?: Lot): void {
     const nextLot = filterLots(
-      getEngine().replica,
+      this.engine.replica,
       this.auctionId,
       "noPhotos",
     ).find(lot => !previousLot || compareLots(lot, previousLot) > 0);

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 
 import type {
@@ -29,6 +29,7 @@ export function CaptureView({
   lotId?: string;
 }): ReactNode {
   const [session] = useState(() => new CaptureSession(auctionId, lotId));
+  useEffect(() => () => void session.finishShooting(), [session]);
   const target = useCaptureTarget(session);
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [cameraState, setCameraState] = useState<CameraState>({
