@@ -6,6 +6,8 @@ function reloadIntoUpdate({ waiting }: ServiceWorkerRegistration): void {
       location.reload(),
     );
     waiting.postMessage({ type: "SKIP_WAITING" });
+    // The browser defers the activation until the old worker is idle.
+    showToast({ message: "Updating. Lotwright will reload by itself." });
   } else {
     // Another tab has already activated the update.
     location.reload();
