@@ -11,7 +11,7 @@ const server = await startTestServer();
 afterAll(server.close);
 const [admin] = await createTeam(server, ["admin"]);
 
-async function startDeviceThatMissedPurge() {
+async function startDeviceThatMissedPurge(tableName = "lots") {
   const lot = await createTestLot(admin);
   const device = new TestDevice(server.url, admin);
   onTestFinished(() => device.engine.stop());
@@ -19,8 +19,8 @@ async function startDeviceThatMissedPurge() {
   device.setNetworkState("offline");
 
   await server.context.pool.query(
-    "update lots set deleted_at = now() - interval '1 year' where id = $1",
-    [lot.id],
+    `update ${tableName} set deleted_at = now() - interval '1 year' where id in ($1, $2)`,
+    [lot.id, lot.auctionId],
   );
   await purgeDeletedJob.run(server.context);
   return { device, lot };
@@ -28,6 +28,16 @@ async function startDeviceThatMissedPurge() {
 
 test("a device that never saw a tombstone drops the purged lot", async () => {
   const { device, lot } = await startDeviceThatMissedPurge();
+
+  device.setNetworkState("online");
+
+  await expect
+    .poll(() => device.storage.rowStorage.loadScope(lot.auctionId))
+    .toEqual([]);
+});
+
+test("a device drops the stored lots of a purged auction", async () => {
+  const { device, lot } = await startDeviceThatMissedPurge("auctions");
 
   device.setNetworkState("online");
 

@@ -79,6 +79,21 @@ export class Puller {
     }));
   }
 
+  /** Deletes the stored contents of auctions that the complete headers no longer list. */
+  private async dropPurgedScopes(): Promise<void> {
+    const { store } = this.replica;
+    for (const [scope, cursor] of Object.entries(store.getState().cursors)) {
+      if (!cursor || this.existsOnServer(scope)) continue;
+      await this.adapters.rowStorage.saveRecords([], {
+        scope,
+        cursor: "",
+        isReset: true,
+      });
+      this.replica.applyUpdate({ resetScope: scope });
+      store.setState({ cursors: { ...store.getState().cursors, [scope]: "" } });
+    }
+  }
+
   private async pullNextScope(): Promise<void> {
     // Open scopes go before those that are only downloaded ahead.
     const staleScopes = [...this.staleScopes];
@@ -132,9 +147,11 @@ export class Puller {
       lastSyncedAt: new Date().toISOString(),
     });
     if (hasMore) this.staleScopes.add(scope);
-    if (scope === COMPANY_SCOPE)
-      this.requestPull(
-        this.listKeptScopes().filter(keptScope => !cursors[keptScope]),
-      );
+    if (scope !== COMPANY_SCOPE) return;
+
+    this.requestPull(
+      this.listKeptScopes().filter(keptScope => !cursors[keptScope]),
+    );
+    if (!hasMore) await this.dropPurgedScopes();
   }
 }
