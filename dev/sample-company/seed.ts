@@ -5,6 +5,7 @@ import type { CompanyWriter, RowPatch } from "@/api/db/company-writer";
 import { runWrite } from "@/api/db/run-write";
 import { users } from "@/api/db/schema/accounts";
 import { registerCompany } from "@/api/domains/accounts/authentication";
+import { hashPassword } from "@/api/domains/accounts/passwords";
 import { createLot } from "@/api/domains/lots/commands";
 import { createPhoto } from "@/api/domains/photos/commands";
 import { storeImage } from "@/api/images/image-store";
@@ -125,7 +126,7 @@ export async function seedSampleCompany({
           await insertMember(writer, {
             ...SAMPLE_LOGINS[role],
             role,
-            password: SAMPLE_PASSWORD,
+            passwordHash: await hashPassword(SAMPLE_PASSWORD),
           });
         }
         for (const sample of SAMPLE_AUCTIONS)

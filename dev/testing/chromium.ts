@@ -10,7 +10,25 @@ const DEFAULT_INSTALL_PATHS = [
   "C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe",
 ];
 
+const DISABLED_FEATURES = [
+  // Each browser context would preload these two pages, which takes as long as loading the app.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // The argument replaces Playwright's own, so the entries that it depends on are repeated.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 const BASE_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join()}`,
   "--disable-background-networking",
   "--disable-component-update",
   "--disable-sync",

@@ -7,13 +7,15 @@ import type { Session } from "@lotwright/core/contract/accounts";
 import type { Role } from "@lotwright/core/permissions";
 import { runWrite } from "@/api/db/run-write";
 import { companies } from "@/api/db/schema/accounts";
-import { registerCompany } from "@/api/domains/accounts/authentication";
+import { hashPassword } from "@/api/domains/accounts/passwords";
 import { createSession } from "@/api/domains/accounts/sessions";
 import type { RunningServer } from "@/api/server";
 
 import { insertMember } from "../insert-member";
 
 export const TEST_PASSWORD = "correct horse battery";
+// Hashing is slow by design, so all test users share one hash.
+const pendingPasswordHash = hashPassword(TEST_PASSWORD);
 
 export type TestUser = Session & { api: ApiClient };
 
@@ -21,7 +23,34 @@ export function generateEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
-function attachClient(server: RunningServer, session: Session): TestUser {
+async function insertCompany({ context }: RunningServer): Promise<string> {
+  const id = randomUUID();
+  await context.database
+    .insert(companies)
+    .values({ id, name: "Test Auctions", version: 1, versionCounter: 1 });
+  return id;
+}
+
+async function createUser(
+  server: RunningServer,
+  companyId: string,
+  role: Role,
+  name: string,
+): Promise<TestUser> {
+  const { database } = server.context;
+  const passwordHash = await pendingPasswordHash;
+  const member = await runWrite(
+    database,
+    { companyId, memberId: null },
+    writer =>
+      insertMember(writer, {
+        name,
+        role,
+        email: generateEmail(),
+        passwordHash,
+      }),
+  );
+  const session = await createSession(database, member);
   return {
     ...session,
     api: createApiClient({ baseUrl: server.url, token: session.token }),
@@ -33,70 +62,28 @@ export async function createAdmin(
   server: RunningServer,
   name = "Ada Admin",
 ): Promise<TestUser> {
-  const account = {
-    name,
-    companyName: "Test Auctions",
-    email: generateEmail(),
-    password: TEST_PASSWORD,
-  };
-  return attachClient(
-    server,
-    await registerCompany(server.context.database, account),
-  );
+  return createUser(server, await insertCompany(server), "admin", name);
 }
 
 /** Adds a member to the company of `admin`. */
-export async function createColleague(
+export function createColleague(
   server: RunningServer,
   admin: TestUser,
   role: Role,
   name = "Cal Colleague",
 ): Promise<TestUser> {
-  const { database } = server.context;
-  const member = await runWrite(
-    database,
-    { companyId: admin.member.companyId, memberId: null },
-    writer =>
-      insertMember(writer, {
-        name,
-        role,
-        email: generateEmail(),
-        password: TEST_PASSWORD,
-      }),
-  );
-  return attachClient(server, await createSession(database, member));
+  return createUser(server, admin.member.companyId, role, name);
 }
 
-/** Creates a company with one member for each of `roles`. They have no passwords, which are slow to hash. */
+/** Creates a company with one member for each of `roles`. */
 export async function createTeam(
   server: RunningServer,
   roles: Role[],
 ): Promise<TestUser[]> {
-  const { database } = server.context;
-  const companyId = randomUUID();
-  await database.insert(companies).values({
-    id: companyId,
-    name: "Test Auctions",
-    version: 1,
-    versionCounter: 1,
-  });
-  const members = await runWrite(
-    database,
-    { companyId, memberId: null },
-    writer =>
-      writer.insertRows(
-        "member",
-        roles.map((role, index) => ({
-          role,
-          name: `Member ${index}`,
-          email: generateEmail(),
-          status: "active",
-        })),
-      ),
-  );
+  const companyId = await insertCompany(server);
   return Promise.all(
-    members.map(async member =>
-      attachClient(server, await createSession(database, member)),
+    roles.map((role, index) =>
+      createUser(server, companyId, role, `Member ${index}`),
     ),
   );
 }

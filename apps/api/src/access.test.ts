@@ -13,8 +13,7 @@ import {
   uploadTestPhoto,
 } from "@lotwright/dev/testing/test-catalog";
 import { startTestServer } from "@lotwright/dev/testing/test-server";
-import { createTeam, TEST_PASSWORD } from "@lotwright/dev/testing/test-users";
-import { hashPassword } from "@/api/domains/accounts/passwords";
+import { createTeam } from "@lotwright/dev/testing/test-users";
 
 const modelServer = await startModelServer();
 const server = await startTestServer({
@@ -25,22 +24,6 @@ const server = await startTestServer({
   },
 });
 afterAll(() => server.close().then(() => modelServer.close()));
-
-const passwordHash = await hashPassword(TEST_PASSWORD);
-
-/** Like `createTeam`, but each member can confirm a request with TEST_PASSWORD. */
-async function createTeamWithLogins(roles) {
-  const team = await createTeam(server, roles);
-  await server.context.pool.query(
-    `with logins as (
-       insert into users (id, email, password_hash)
-       select id, email, $2 from members where company_id = $1
-     )
-     update members set user_id = id where company_id = $1`,
-    [team[0].member.companyId, passwordHash],
-  );
-  return team;
-}
 
 async function callRoute(route, api, input) {
   try {
@@ -68,13 +51,13 @@ test("only the health check and the ways to sign in are public", () => {
 test.each(CONTRACT_ROUTES.filter(route => route.permission !== "public"))(
   "$name admits only its company's permitted roles",
   async route => {
-    const [owner, removedAdmin, ...colleagues] = await createTeamWithLogins([
+    const [owner, removedAdmin, ...colleagues] = await createTeam([
       "admin",
       "admin",
       ...roleSchema.options,
     ]);
     // With a second administrator, the outsider may delete their own account.
-    const [outsider] = await createTeamWithLogins(["admin", "admin"]);
+    const [outsider] = await createTeam(["admin", "admin"]);
     await owner.api.team.removeMember({ id: removedAdmin.member.id });
     const inputs = new RouteInputs(owner);
     const sharedInput = await inputs.buildInput(route);
