@@ -51,13 +51,13 @@ test("only the health check and the ways to sign in are public", () => {
 test.each(CONTRACT_ROUTES.filter(route => route.permission !== "public"))(
   "$name admits only its company's permitted roles",
   async route => {
-    const [owner, removedAdmin, ...colleagues] = await createTeam([
+    const [owner, removedAdmin, ...colleagues] = await createTeam(server, [
       "admin",
       "admin",
       ...roleSchema.options,
     ]);
     // With a second administrator, the outsider may delete their own account.
-    const [outsider] = await createTeam(["admin", "admin"]);
+    const [outsider] = await createTeam(server, ["admin", "admin"]);
     await owner.api.team.removeMember({ id: removedAdmin.member.id });
     const inputs = new RouteInputs(owner);
     const sharedInput = await inputs.buildInput(route);
