@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { eq, sql } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
+import { eq } from "drizzle-orm";
 
 import { chunkItems, getFirstItem } from "@lotwright/core/collections";
 import {
@@ -10,6 +9,7 @@ import {
   getRecordScope,
 } from "@lotwright/core/entities";
 
+import { insertTableRows, updateTableRows } from "./bulk-statements";
 import { CompanyReader } from "./company-reader";
 import type { Database } from "./connection";
 import {
@@ -46,9 +46,8 @@ export type RowWrite = {
   fields: string[] | null;
 };
 
-// Keeps a statement under PostgreSQL's limit of 65,535 parameters.
-const INSERT_CHUNK_SIZE = 500;
-const UPDATE_CHUNK_SIZE = 1000;
+/** Other requests are served between the statements of a large write. */
+const CHUNK_SIZE = 500;
 
 /** Writes synced rows inside `runWrite`, giving each write the next version. */
 export class CompanyWriter extends CompanyReader {
@@ -70,7 +69,7 @@ export class CompanyWriter extends CompanyReader {
     newRows: NewRow<Name>[],
   ): Promise<StoredRow<Name>[]> {
     const insertedRows: StoredRow[] = [];
-    for (const chunk of chunkItems(newRows, INSERT_CHUNK_SIZE)) {
+    for (const chunk of chunkItems(newRows, CHUNK_SIZE)) {
       const values = chunk.map(newRow => {
         const definedValues = omitUndefinedValues(newRow);
         return {
@@ -78,13 +77,14 @@ export class CompanyWriter extends CompanyReader {
           ...definedValues,
           ...this.stampFields(Object.keys(definedValues), {}),
           companyId: this.companyId,
-        } as StoredRow;
+        };
       });
       insertedRows.push(
-        ...(await this.database
-          .insert(getEntityTable(entity))
-          .values(values)
-          .returning()),
+        ...(await insertTableRows(
+          this.database,
+          getEntityTable(entity),
+          values,
+        )),
       );
     }
     for (const row of insertedRows) {
@@ -137,7 +137,7 @@ export class CompanyWriter extends CompanyReader {
     updates: RowUpdate<Name>[],
   ): Promise<StoredRow<Name>[]> {
     const updatedRowsById = new Map<string, StoredRow>();
-    for (const chunk of chunkItems(updates, UPDATE_CHUNK_SIZE)) {
+    for (const chunk of chunkItems(updates, CHUNK_SIZE)) {
       const writtenFields = new Set(["version", "updatedAt", "fieldStamps"]);
       const updatedRows: StoredRow[] = [];
       for (const { row, patch } of chunk) {
@@ -157,7 +157,12 @@ export class CompanyWriter extends CompanyReader {
         for (const field of fields) writtenFields.add(field);
       }
       if (updatedRows.length > 0)
-        await this.writeFields(entity, updatedRows, [...writtenFields]);
+        await updateTableRows(
+          this.database,
+          getEntityTable(entity),
+          updatedRows,
+          [...writtenFields],
+        );
     }
     return updates.map(({ row }) => updatedRowsById.get(row.id) ?? row);
   }
@@ -170,30 +175,6 @@ export class CompanyWriter extends CompanyReader {
     return this.updateRow<EntityName>(entity, row, {
       deletedAt: row.deletedAt ?? this.timestamp,
     });
-  }
-
-  /** Sends `fields` of all `rows` as one JSON parameter, which PostgreSQL casts to the column types. */
-  private async writeFields(
-    entity: EntityName,
-    rows: Record<string, unknown>[],
-    fields: string[],
-  ): Promise<void> {
-    const table = getEntityTable(entity);
-    const columns = fields.map(field => ({ field, name: toSnakeCase(field) }));
-    const records = rows.map(row => ({
-      id: row.id,
-      ...Object.fromEntries(
-        columns.map(({ field, name }) => [name, row[field]]),
-      ),
-    }));
-    const assignments = columns.map(
-      ({ name }) =>
-        sql`${sql.identifier(name)} = source.${sql.identifier(name)}`,
-    );
-    await this.database.execute(sql`
-      update ${table} set ${sql.join(assignments, sql`, `)}
-      from json_populate_recordset(null::${table}, ${JSON.stringify(records)}) as source
-      where ${table.id} = source.id`);
   }
 
   private stampFields(
