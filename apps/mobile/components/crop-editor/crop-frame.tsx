@@ -84,16 +84,10 @@ function Shade({
   }));
   return (
     <Animated.View
-      style={[
-        {
-          position: "absolute",
-          width: length,
-          height: length,
-          backgroundColor: "rgba(0, 0, 0, 0.6)",
-        },
-        style,
-      ]}
-    />
+      style={[{ position: "absolute", width: length, height: length }, style]}
+    >
+      <View className="flex-1 bg-black/60 web:will-change-transform" />
+    </Animated.View>
   );
 }
 
