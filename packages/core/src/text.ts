@@ -3,6 +3,8 @@ import { z } from "zod";
 // With the `u` flag the surrogate range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
+const COUNT_FORMAT = new Intl.NumberFormat("en-US");
+
 /** Removes NUL and unpaired surrogates, which PostgreSQL rejects. */
 export function sanitizeText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, "");
@@ -27,7 +29,7 @@ export function formatCount(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Truncates `text` to `maxLength` at the last word boundary. */

@@ -9,6 +9,8 @@ import { View, type ViewProps } from "react-native";
 export type VirtualListRef<Item> = FlashListRef<Item>;
 
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** FlashList's default on phones. Its web default renders twice as many offscreen rows. */
+const DRAW_DISTANCE = 250;
 
 /**
  * Layout events are asynchronous, and FlashList's handler throws if the data shrank
@@ -38,6 +40,7 @@ export function VirtualList<Item>(
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       {...props}

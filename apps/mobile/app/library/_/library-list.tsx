@@ -8,6 +8,7 @@ import {
 } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 
+import { chunkItems } from "@lotwright/core/collections";
 import type { SavedLot } from "@lotwright/core/entities/library";
 import type { FolderNode } from "@lotwright/core/library/tree";
 import { VirtualList, type VirtualListRef } from "@/components/ui/virtual-list";
@@ -27,22 +28,41 @@ const MIN_CARD_WIDTH = 165;
 /** FlashList lays out all of its data on each change, so it gets one page at a time. */
 const PAGE_SIZE = 120;
 
-type Item = { key: string } & (
+/** Each list item is a whole row, since FlashList's own grid mislays items of mixed spans. */
+type Row =
   | { type: "foldersHeading" | "savedLotsHeading" }
-  | { type: "folder"; node: FolderNode }
-  | { type: "savedLot"; savedLot: SavedLot }
-);
+  | { type: "folders"; nodes: FolderNode[] }
+  | { type: "savedLots"; savedLots: SavedLot[] };
 
-function buildItems(nodes: FolderNode[], savedLots: SavedLot[]): Item[] {
-  const items: Item[] = [];
-  if (nodes.length > 0) items.push({ key: "folders", type: "foldersHeading" });
-  for (const node of nodes)
-    items.push({ key: String(node.id), type: "folder", node });
-  if (savedLots.length > 0)
-    items.push({ key: "savedLots", type: "savedLotsHeading" });
-  for (const savedLot of savedLots)
-    items.push({ key: savedLot.id, type: "savedLot", savedLot });
-  return items;
+function buildRows(
+  folderChunks: FolderNode[][],
+  lotChunks: SavedLot[][],
+): Row[] {
+  const rows: Row[] = [];
+  if (folderChunks.length > 0) rows.push({ type: "foldersHeading" });
+  for (const nodes of folderChunks) rows.push({ type: "folders", nodes });
+  if (lotChunks.length > 0) rows.push({ type: "savedLotsHeading" });
+  for (const savedLots of lotChunks)
+    rows.push({ type: "savedLots", savedLots });
+  return rows;
+}
+
+function GridRow({
+  cells,
+  columnCount,
+}: {
+  cells: ReactNode[];
+  columnCount: number;
+}): ReactNode {
+  return (
+    <View className="flex-row">
+      {[...Array(columnCount).keys()].map(columnIndex => (
+        <View key={columnIndex} className="flex-1">
+          {cells[columnIndex]}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 function ItemGrid({
@@ -53,7 +73,7 @@ function ItemGrid({
   columnCount: number;
 }): ReactNode {
   const { isGrid, sortOrder } = useViewPreferences();
-  const listRef = useRef<VirtualListRef<Item>>(null);
+  const listRef = useRef<VirtualListRef<Row>>(null);
   const [lotLimit, setLotLimit] = useState(PAGE_SIZE);
   const { currentNode, query, isSearching, visibleLots } = browser;
 
@@ -64,43 +84,51 @@ function ItemGrid({
   });
   useEffect(() => resetScroll(contentKey), [contentKey]);
 
-  function renderItem({ item }: { item: Item }): ReactElement {
-    switch (item.type) {
+  const lotColumnCount = isGrid ? columnCount : 1;
+  const rows = buildRows(
+    chunkItems(isSearching ? [] : currentNode.children, columnCount),
+    chunkItems(visibleLots.slice(0, lotLimit), lotColumnCount),
+  );
+
+  function renderFolder(node: FolderNode): ReactNode {
+    return <FolderCard node={node} browser={browser} />;
+  }
+
+  function renderSavedLot(savedLot: SavedLot): ReactNode {
+    return (
+      <SavedLotItem savedLot={savedLot} isGrid={isGrid} browser={browser} />
+    );
+  }
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
+    switch (row.type) {
       case "foldersHeading":
         return <FoldersHeading />;
       case "savedLotsHeading":
         return <SavedLotsHeading browser={browser} />;
-      case "folder":
-        return <FolderCard node={item.node} browser={browser} />;
-      case "savedLot":
+      case "folders":
         return (
-          <SavedLotItem
-            savedLot={item.savedLot}
-            isGrid={isGrid}
-            browser={browser}
+          <GridRow
+            cells={row.nodes.map(renderFolder)}
+            columnCount={columnCount}
+          />
+        );
+      case "savedLots":
+        return (
+          <GridRow
+            cells={row.savedLots.map(renderSavedLot)}
+            columnCount={lotColumnCount}
           />
         );
     }
   }
 
-  const folderNodes = isSearching ? [] : currentNode.children;
-  // FlashList caches layouts by index, so a card at a heading's former index keeps
-  // a full-width height. The key changes whenever the span at any index does.
-  const layoutKey = [columnCount, isGrid, folderNodes.length].join();
-
   return (
     <VirtualList
-      key={layoutKey}
       ref={listRef}
-      data={buildItems(folderNodes, visibleLots.slice(0, lotLimit))}
-      numColumns={columnCount}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      overrideItemLayout={(layout, { type }) => {
-        const isCard = type === "folder" || (type === "savedLot" && isGrid);
-        layout.span = isCard ? 1 : columnCount;
-      }}
-      renderItem={renderItem}
+      data={rows}
+      getItemType={row => row.type}
+      renderItem={renderRow}
       onEndReached={() =>
         lotLimit < visibleLots.length && setLotLimit(lotLimit + PAGE_SIZE)
       }
