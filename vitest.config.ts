@@ -17,6 +17,8 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     maxWorkers: 2,
+    // Test databases need no durability.
+    env: { PGOPTIONS: "-c synchronous_commit=off" },
     expect: { poll: { timeout: 30_000 } },
     projects: [
       {

@@ -21,6 +21,7 @@ type FileContent = {
 };
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const DIALECT_SAMPLE_LENGTH = 64_000;
 const ZIP_SIGNATURE = "504b0304";
 const LEGACY_EXCEL_SIGNATURE = "d0cf11e0";
 
@@ -80,7 +81,7 @@ function parseDelimitedText(text: string): TableRow[] {
   const rows: TableRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
-    ...detectDialect(text),
+    ...detectDialect(text.slice(0, DIALECT_SAMPLE_LENGTH)),
     step({ data, errors }, parser) {
       rowNumber += 1;
       if (errors.length > 0)
