@@ -30,6 +30,7 @@ type DraftState = {
   /** Null until the user picks a mode. */
   selectedMode: GroupingMode | null;
   gapSeconds: number;
+  untimedGroupSize: number;
   adjustments: Adjustments;
   undoStack: Adjustments[];
   /** Set while the confirmed photos are copied into the outbox. */
@@ -44,6 +45,7 @@ export class UploadDraft {
     isReading: false,
     selectedMode: null,
     gapSeconds: DEFAULT_GAP_SECONDS,
+    untimedGroupSize: 1,
     adjustments: {},
     undoStack: [],
     saveProgress: null,
@@ -126,13 +128,14 @@ export function addDraftFiles(
   const draft =
     useDraftStore.getState()[auctionId] ?? new UploadDraft(auctionId);
   useDraftStore.setState({ [auctionId]: draft });
-  draft.addFiles(files).catch(() =>
+  draft.addFiles(files).catch(() => {
+    if (draft.store.getState().photos.size === 0) discardDraft(auctionId);
     showToast({
       message:
         "The photos could not be opened. Check your connection and try again.",
       isError: true,
-    }),
-  );
+    });
+  });
 }
 
 export function discardDraft(auctionId: string): void {

@@ -13,6 +13,7 @@ function buildGroups(secondsByName, options) {
   return groupPhotos(photos, {
     mode: "gap",
     gapSeconds: 60,
+    untimedGroupSize: 1,
     detectedMarkers: {},
     adjustments: {},
     nextLotNumber: 1,
@@ -37,8 +38,23 @@ test("a gap of exactly 60 s does not start a lot", () => {
   expect(describeLots({ a: 0, b: 60, c: 120.001 })).toEqual(["1: a b", "2: c"]);
 });
 
-test("photos without a time form their own group", () => {
-  expect(describeLots({ a: 0, b: null, c: null })).toEqual(["1: a", "2: b c"]);
+test("a photo without a time does not join a timed one", () => {
+  expect(describeLots({ a: 0, b: null }, { untimedGroupSize: 2 })).toEqual([
+    "1: a",
+    "2: b",
+  ]);
+});
+
+test("photos without a time are grouped by untimedGroupSize", () => {
+  expect(
+    describeLots({ a: null, b: null, c: null }, { untimedGroupSize: 2 }),
+  ).toEqual(["1: a b", "2: c"]);
+});
+
+test("a marker's lot ignores untimedGroupSize", () => {
+  expect(
+    describeLots({ card: null, a: null, b: null }, MARKER_OPTIONS),
+  ).toEqual(["7: a b"]);
 });
 
 test("a marker's lot spans time gaps", () => {

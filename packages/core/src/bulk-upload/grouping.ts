@@ -27,9 +27,7 @@ export function suggestGroupingMode(
   const namedCount = photos.filter(({ name, capturedAtMs }) => {
     const filename = parseLotFilename(name);
     // Capture times outrank a descriptive name, which a whole shoot may share.
-    return (
-      filename?.position && (filename.isLotNumber || capturedAtMs === null)
-    );
+    return filename?.position && (filename.lotNumber || capturedAtMs === null);
   }).length;
   if (namedCount > 0 && namedCount >= photos.length / 2) return "filenames";
   return hasMarkers ? "markers" : "gap";
@@ -68,7 +66,7 @@ function compareLotFilenames(
 function isSegmentStart(
   photo: AnnotatedPhoto,
   currentSegment: Segment,
-  { mode, gapSeconds }: GroupingOptions,
+  { mode, gapSeconds, untimedGroupSize }: GroupingOptions,
 ): boolean {
   const previous = currentSegment.photos.at(-1) ?? photo;
   // A marker always applies to the photo after it.
@@ -77,8 +75,13 @@ function isSegmentStart(
   if (photo.marker) return true;
   if (photo.lotFilename || previous.lotFilename)
     return photo.lotFilename?.baseName !== previous.lotFilename?.baseName;
+  if (photo.capturedAtMs === null && previous.capturedAtMs === null)
+    return (
+      !currentSegment.hasMarker &&
+      currentSegment.photos.length >= untimedGroupSize
+    );
   if (photo.capturedAtMs === null || previous.capturedAtMs === null)
-    return photo.capturedAtMs !== previous.capturedAtMs;
+    return true;
   if (mode === "markers" && currentSegment.hasMarker) return false;
   return photo.capturedAtMs - previous.capturedAtMs > gapSeconds * 1000;
 }
@@ -129,13 +132,15 @@ function findExplicitLotNumber(
 ): string | undefined {
   // A manual split asks for a new lot, whatever the filenames say.
   const filename = photos[0]?.startsGroup ? null : photos[0]?.lotFilename;
-  const namesLot =
-    filename &&
-    (filename.isLotNumber || existingPhotoCounts.has(filename.baseName));
+  const filenameLotNumber =
+    filename && existingPhotoCounts.has(filename.baseName)
+      ? filename.baseName
+      : filename?.lotNumber;
   return (
     photos.find(photo => photo.lotNumber)?.lotNumber ??
     photos.find(photo => photo.marker)?.marker ??
-    (namesLot ? filename.baseName : undefined)
+    filenameLotNumber ??
+    undefined
   );
 }
 

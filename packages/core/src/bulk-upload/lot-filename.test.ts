@@ -13,10 +13,17 @@ test.each([
 ])("%s is lot %s, position %i", (filename, lotNumber, position) => {
   expect(parseLotFilename(filename)).toEqual({
     baseName: lotNumber,
-    isLotNumber: true,
+    lotNumber,
     position,
   });
 });
+
+test.each(["lot12_1.jpg", "Lot 12 (1).jpg", "LOT-012-1.jpg"])(
+  "%s is lot 12",
+  filename => {
+    expect(parseLotFilename(filename).lotNumber).toBe("12");
+  },
+);
 
 test.each([
   "IMG_1234.jpg",
@@ -29,6 +36,7 @@ test.each([
   "2024-01-05.jpg",
   "1-5-24.jpg",
   "photo (2).jpg",
+  "WhatsApp Image 2024-01-05 at 10.11.12 (1).jpeg",
 ])("%s names no lot", filename => {
   expect(parseLotFilename(filename)).toBeNull();
 });
@@ -36,11 +44,13 @@ test.each([
 test.each([
   ["red-vase_2.jpg", "RED-VASE"],
   ["trumpet_2.jpg", "TRUMPET"],
+  ["ean13-1_2.png", "EAN13-1"],
+  ["chair4_2.jpg", "CHAIR4"],
   ["Folding camera (2).jpg", "FOLDING CAMERA"],
 ])("%s has a descriptive base name", (filename, baseName) => {
   expect(parseLotFilename(filename)).toEqual({
     baseName,
-    isLotNumber: false,
+    lotNumber: null,
     position: 2,
   });
 });

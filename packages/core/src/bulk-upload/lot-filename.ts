@@ -13,18 +13,23 @@ const NON_LOT_PATTERNS = [
   /^(IMG|DSC[A-Z]?|CIMG|PICT|GOPR|P)-?\d{4}/, // DSC01234_1
 ];
 
-/** A word of 3 or more letters and no digit, as in `red-vase`. */
-const DESCRIPTIVE_NAME_PATTERN = /^\D*[A-Z]{3}\D*$/;
+const WORD_PATTERN = /[A-Z]{3}/;
+const LOT_PREFIX_PATTERN = /^LOT[ _-]?(?=\d)/;
 
 export type LotFilename = {
   /** What the files of one lot share: a normalized lot number, or an item's name. */
   baseName: string;
-  isLotNumber: boolean;
+  /** Null if the name has a word, as `red-vase` and `ean13` do. */
+  lotNumber: string | null;
   /** 0 if the filename has only a lot number. */
   position: number;
 };
 
-/** Parses names such as `12_1.jpg` and `red-vase_2.jpg`. Returns null for camera counters and dates. */
+function parseLotNumber(text: string): string | null {
+  return lotNumberSchema.safeParse(text).data ?? null;
+}
+
+/** Parses names such as `12_1.jpg`, `Lot 12_1.jpg` and `red-vase_2.jpg`. Returns null for camera counters and dates. */
 export function parseLotFilename(filename: string): LotFilename | null {
   const stem = filename.replace(/\.[a-z]+$/i, "").toUpperCase();
   if (NON_LOT_PATTERNS.some(pattern => pattern.test(stem))) return null;
@@ -32,12 +37,14 @@ export function parseLotFilename(filename: string): LotFilename | null {
   const match = STEM_PATTERNS.map(pattern => pattern.exec(stem)).find(Boolean);
   if (!match) return null;
   const [, name = "", position = 0] = match;
-  const { data: lotNumber, success } = lotNumberSchema.safeParse(name);
-  const isDescriptive = DESCRIPTIVE_NAME_PATTERN.test(name);
-  if (!success && !isDescriptive) return null;
+  const unprefixedName = name.replace(LOT_PREFIX_PATTERN, "");
+  const hasWord = WORD_PATTERN.test(unprefixedName);
+  const parsedNumber = parseLotNumber(unprefixedName);
+  // A long name with digits is usually a timestamp that an app generated.
+  if (!parsedNumber && (!hasWord || /\d/.test(name))) return null;
   return {
-    baseName: lotNumber ?? name,
-    isLotNumber: !isDescriptive,
+    baseName: parseLotNumber(name) ?? name,
+    lotNumber: hasWord ? null : parsedNumber,
     position: Number(position),
   };
 }

@@ -27,6 +27,8 @@ export type Adjustments = Readonly<Record<string, PhotoAdjustment>>;
 export type GroupingOptions = {
   mode: GroupingMode;
   gapSeconds: number;
+  /** The photos per lot where no capture time, marker or filename separates them. */
+  untimedGroupSize: number;
   /** Lot numbers read from QR codes and cards, by photo id. */
   detectedMarkers: Readonly<Record<string, string>>;
   adjustments: Adjustments;

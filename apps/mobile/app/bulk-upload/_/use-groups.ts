@@ -26,7 +26,8 @@ export function useGroups({
   store,
   scanner,
 }: UploadDraft): GroupsView {
-  const { photos, selectedMode, gapSeconds, adjustments } = useStore(store);
+  const { photos, selectedMode, gapSeconds, untimedGroupSize, adjustments } =
+    useStore(store);
   const detectedMarkers = useStore(scanner.store, state => state.markers);
   const lots = useRows("lot", "auctionId", auctionId);
   const auctionPhotos = useRows("photo", "auctionId", auctionId);
@@ -50,6 +51,7 @@ export function useGroups({
       groups: groupPhotos(sortedPhotos, {
         mode,
         gapSeconds,
+        untimedGroupSize,
         detectedMarkers,
         adjustments,
         nextLotNumber,
@@ -65,6 +67,7 @@ export function useGroups({
     photos,
     selectedMode,
     gapSeconds,
+    untimedGroupSize,
     adjustments,
     detectedMarkers,
     lots,
