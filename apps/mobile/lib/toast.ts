@@ -11,26 +11,32 @@ type ToastOptions = {
 
 export type Toast = ToastOptions & { id: number };
 
-type ToastState = { toasts: Toast[]; topRequestCount: number };
+export type ToastPlacement = "belowHeader" | "aboveSheet";
+
+type ToastState = {
+  toasts: Toast[];
+  /** The last request applies. Without one, toasts are at the bottom. */
+  placementRequests: { placement: ToastPlacement }[];
+};
 
 export const useToastStore = create<ToastState>(() => ({
   toasts: [],
-  topRequestCount: 0,
+  placementRequests: [],
 }));
 
-function changeTopRequestCount(delta: number): void {
-  useToastStore.setState(state => ({
-    topRequestCount: state.topRequestCount + delta,
-  }));
-}
-
-/** Shows only the newest toast, at the top, while the caller is mounted. */
-export function useToastsAtTop(isEnabled = true): void {
+/** Shows only the newest toast, at `placement`, while the caller is mounted. */
+export function useToastPlacement(placement: ToastPlacement | null): void {
   useEffect(() => {
-    if (!isEnabled) return;
-    changeTopRequestCount(1);
-    return () => changeTopRequestCount(-1);
-  }, [isEnabled]);
+    if (!placement) return;
+    const request = { placement };
+    useToastStore.setState(({ placementRequests }) => ({
+      placementRequests: [...placementRequests, request],
+    }));
+    return () =>
+      useToastStore.setState(({ placementRequests }) => ({
+        placementRequests: placementRequests.filter(other => other !== request),
+      }));
+  }, [placement]);
 }
 
 let lastToastId = 0;

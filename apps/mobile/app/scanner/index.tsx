@@ -13,7 +13,7 @@ import { IconButton } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useRow } from "@/lib/sync/hooks";
-import { useToastsAtTop } from "@/lib/toast";
+import { useToastPlacement } from "@/lib/toast";
 
 import { CodeField, ReadPhotoButton } from "./_/code-entry";
 import { ScanCamera } from "./_/scan-camera";
@@ -34,7 +34,7 @@ function ScannerView({ auctionId, lotId }: ScannerParams): ReactNode {
     dismissScan,
     completeScan,
   } = useScan(lotId);
-  useToastsAtTop();
+  useToastPlacement("belowHeader");
 
   return (
     <BlackScreen>

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useShortcuts } from "@/lib/device/use-shortcuts";
 import { hasKnownSize, type ImageEdit } from "@/lib/photos/editable-image";
 import { useLayout } from "@/lib/theme/use-layout";
-import { useToastsAtTop } from "@/lib/toast";
+import { useToastPlacement } from "@/lib/toast";
 
 import { CROP_SHORTCUT_KEYS, getEditShortcuts } from "./crop-shortcuts";
 import { CropStage } from "./crop-stage";
@@ -70,7 +70,7 @@ export function CropEditor({
     onDelete(image.id);
   }
 
-  useToastsAtTop();
+  useToastPlacement("belowHeader");
   useShortcuts({
     ...getEditShortcuts(commands),
     o: () => setIsComparing(!isComparing),

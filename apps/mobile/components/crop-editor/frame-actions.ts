@@ -10,13 +10,41 @@ export function listFrameActions({
   resizeFrame,
 }: CropCommands): Action[] {
   return [
-    { label: "Move left", onPress: () => moveFrame(-STEP, 0) },
-    { label: "Move right", onPress: () => moveFrame(STEP, 0) },
-    { label: "Move up", onPress: () => moveFrame(0, -STEP) },
-    { label: "Move down", onPress: () => moveFrame(0, STEP) },
-    { label: "Make wider", onPress: () => resizeFrame(STEP, 0) },
-    { label: "Make narrower", onPress: () => resizeFrame(-STEP, 0) },
-    { label: "Make taller", onPress: () => resizeFrame(0, STEP) },
-    { label: "Make shorter", onPress: () => resizeFrame(0, -STEP) },
+    {
+      icon: "arrow-left",
+      label: "Move left",
+      onPress: () => moveFrame(-STEP, 0),
+    },
+    {
+      icon: "arrow-right",
+      label: "Move right",
+      onPress: () => moveFrame(STEP, 0),
+    },
+    { icon: "arrow-up", label: "Move up", onPress: () => moveFrame(0, -STEP) },
+    {
+      icon: "arrow-down",
+      label: "Move down",
+      onPress: () => moveFrame(0, STEP),
+    },
+    {
+      icon: "unfold-horizontal",
+      label: "Make wider",
+      onPress: () => resizeFrame(STEP, 0),
+    },
+    {
+      icon: "fold-horizontal",
+      label: "Make narrower",
+      onPress: () => resizeFrame(-STEP, 0),
+    },
+    {
+      icon: "unfold-vertical",
+      label: "Make taller",
+      onPress: () => resizeFrame(0, STEP),
+    },
+    {
+      icon: "fold-vertical",
+      label: "Make shorter",
+      onPress: () => resizeFrame(0, -STEP),
+    },
   ];
 }

@@ -4,6 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import type { Lot } from "@lotwright/core/entities/lot";
 import { Button } from "@/components/ui/button";
+import { useScrollDialogToEnd } from "@/components/ui/dialog-body";
 import { SelectField } from "@/components/ui/select-field";
 import { Text } from "@/components/ui/text";
 import { NEEDS_CONNECTION_MESSAGE } from "@/lib/api/errors";
@@ -30,6 +31,7 @@ export function InstructionsPreview({
   instructions,
 }: InstructionsPreviewProps): ReactNode {
   const isOnline = useIsOnline();
+  const scrollDialogToEnd = useScrollDialogToEnd();
   const [selectedLotId, setSelectedLotId] = useState<string>();
   const lots = useReplica(
     useShallow(replica =>
@@ -78,15 +80,17 @@ export function InstructionsPreview({
         />
       </View>
       {preview.isSuccess && (
-        <AiTextCard
-          lot={preview.variables}
-          text={preview.data}
-          label={
-            preview.data.isSample
-              ? "Sample text, not saved"
-              : "Preview, not saved"
-          }
-        />
+        <View onLayout={scrollDialogToEnd}>
+          <AiTextCard
+            lot={preview.variables}
+            text={preview.data}
+            label={
+              preview.data.isSample
+                ? "Sample text, not saved"
+                : "Preview, not saved"
+            }
+          />
+        </View>
       )}
     </>
   );

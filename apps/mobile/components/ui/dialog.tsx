@@ -1,15 +1,18 @@
 import type { ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/theme/use-layout";
-import { useToastsAtTop } from "@/lib/toast";
+import { useToastPlacement } from "@/lib/toast";
 
 import { IconButton } from "./button";
+import { DialogBody } from "./dialog-body";
 import { Overlay, OverlayTitle } from "./overlay";
 
 const WINDOW_MARGIN = 32;
+/** Leaves room for a two-line toast. */
+const SHEET_TOP_MARGIN = 72;
 
 type DialogProps = {
   title: string;
@@ -31,11 +34,12 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const isSheet = useLayout() === "phone";
   // A toast at the bottom would cover the sheet.
-  useToastsAtTop(isSheet);
+  useToastPlacement(isSheet ? "aboveSheet" : null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const margin = isSheet ? SHEET_TOP_MARGIN : WINDOW_MARGIN;
   const maxHeight =
-    useWindowDimensions().height - keyboardHeight - insets.top - WINDOW_MARGIN;
+    useWindowDimensions().height - keyboardHeight - insets.top - margin;
 
   return (
     <Overlay
@@ -64,12 +68,7 @@ export function Dialog({
           </OverlayTitle>
           <IconButton icon="x" label="Close" onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-5 pb-5"
-        >
-          {children}
-        </ScrollView>
+        <DialogBody>{children}</DialogBody>
         {actions ? (
           <View className="gap-2 px-5 pb-5 tablet:flex-row-reverse tablet:flex-wrap">
             {actions}

@@ -2,7 +2,6 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { mergeClasses } from "@/lib/class-names";
-import { useThemeColor } from "@/lib/theme/theme";
 
 import { IconButton } from "./button";
 import { Field, type FieldProps } from "./field";
@@ -16,15 +15,13 @@ type InputProps = TextInputProps & {
 };
 
 function Input({ trailing, className, ...props }: InputProps): ReactNode {
-  const placeholderColor = useThemeColor("muted");
   const valueProps = useTypedText(props);
   return (
     <View>
       <TextInput
-        placeholderTextColor={placeholderColor}
         textAlignVertical={props.multiline ? "top" : "center"}
         className={mergeClasses(
-          "min-h-11 w-full rounded-xl bg-tint px-3.5 py-2.5 font-normal text-[15px] text-foreground web:-outline-offset-2",
+          "min-h-11 w-full rounded-xl bg-tint px-3.5 py-2.5 font-normal text-[15px] text-foreground placeholder:text-muted web:-outline-offset-2",
           props.multiline &&
             "min-h-[88px] leading-[22px] web:[field-sizing:content]",
           props.readOnly && "bg-neutral",

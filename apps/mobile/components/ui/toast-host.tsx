@@ -4,15 +4,22 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { mergeClasses } from "@/lib/class-names";
-import { dismissToast, type Toast, useToastStore } from "@/lib/toast";
+import {
+  dismissToast,
+  type Toast,
+  type ToastPlacement,
+  useToastStore,
+} from "@/lib/toast";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
 
 /** Clears the floating tabs, a screen's action bar and the shutter. */
 const BOTTOM_OFFSET = 124;
-/** Clears a screen's header. */
-const TOP_OFFSET = 64;
+const TOP_OFFSETS: Record<ToastPlacement, number> = {
+  belowHeader: 64,
+  aboveSheet: 6,
+};
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
@@ -47,9 +54,16 @@ function ToastItem({
       {isError && (
         <Icon name="circle-alert" size={18} className="text-background" />
       )}
-      <Text variant="label" className="shrink py-3 text-background">
-        {message}
-      </Text>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => dismissToast(id)}
+        className="shrink py-3"
+      >
+        <Text variant="label" className="text-background">
+          {message}
+        </Text>
+      </Pressable>
       {action && (
         <Pressable
           role="button"
@@ -71,7 +85,9 @@ function ToastItem({
 export function ToastHost(): ReactNode {
   const toasts = useToastStore(state => state.toasts);
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const isAtTop = useToastStore(state => state.topRequestCount > 0);
+  const placement = useToastStore(
+    state => state.placementRequests.at(-1)?.placement,
+  );
   const insets = useSafeAreaInsets();
   const bottom = Math.max(keyboardHeight + 12, insets.bottom + BOTTOM_OFFSET);
 
@@ -80,12 +96,14 @@ export function ToastHost(): ReactNode {
       aria-live="polite"
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center gap-2 web:fixed"
-      style={isAtTop ? { top: insets.top + TOP_OFFSET } : { bottom }}
+      style={
+        placement ? { top: insets.top + TOP_OFFSETS[placement] } : { bottom }
+      }
     >
       {toasts.map(toast => (
         <ToastItem
           key={toast.id}
-          isHidden={isAtTop && toast !== toasts.at(-1)}
+          isHidden={placement !== undefined && toast !== toasts.at(-1)}
           {...toast}
         />
       ))}
