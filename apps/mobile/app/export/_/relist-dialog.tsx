@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { isAuctionOpen } from "@lotwright/core/entities/auction";
 import type { Lot } from "@lotwright/core/entities/lot";
 import { formatCount } from "@lotwright/core/text";
 import { AuctionFormDialog } from "@/components/auctions/auction-form-dialog";
 import { AuctionSelect } from "@/components/auctions/auction-select";
 import { LotLine } from "@/components/lots/lot-line";
+import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Dialog } from "@/components/ui/dialog";
@@ -15,6 +15,7 @@ import { useIdempotentCommand } from "@/lib/api/use-idempotent-command";
 import { showToast } from "@/lib/toast";
 
 import { PagedLotList } from "./paged-lot-list";
+import { isRelistTarget, useRelistings } from "./use-relistings";
 
 type RelistDialogProps = {
   sourceAuctionId: string;
@@ -29,7 +30,12 @@ export function RelistDialog({
 }: RelistDialogProps): ReactNode {
   const navigation = useNavigation();
   const [auctionId, setAuctionId] = useState<string>();
-  const [lotIds, setLotIds] = useState(lots.map(lot => lot.id));
+  const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
+  // The server skips relisted lots too, so a failed query only omits the marks.
+  const { data: relistings } = useRelistings(sourceAuctionId);
+  const lotIds = lots
+    .map(lot => lot.id)
+    .filter(id => !uncheckedIds.includes(id) && !relistings?.has(id));
   const [isCreatingAuction, setIsCreatingAuction] = useState(false);
   const relist = useIdempotentCommand(
     "relistLots",
@@ -57,6 +63,35 @@ export function RelistDialog({
           });
         },
       },
+    );
+  }
+
+  function renderLot({ id, lotNumber, title }: Lot): ReactNode {
+    const relisting = relistings?.get(id);
+    return (
+      <LotLine
+        lotNumber={lotNumber}
+        title={title}
+        detail={
+          relisting && `Lot ${relisting.lotNumber} in ${relisting.auctionTitle}`
+        }
+      >
+        {relisting ? (
+          <Badge tone="success" icon="check" label="Relisted" />
+        ) : (
+          <Checkbox
+            label={`Relist lot ${lotNumber}`}
+            value={!uncheckedIds.includes(id)}
+            onChange={isChecked =>
+              setUncheckedIds(
+                isChecked
+                  ? uncheckedIds.filter(lotId => lotId !== id)
+                  : [...uncheckedIds, id],
+              )
+            }
+          />
+        )}
+      </LotLine>
     );
   }
 
@@ -91,33 +126,14 @@ export function RelistDialog({
         label="Relist in"
         value={auctionId}
         onChange={setAuctionId}
-        isOffered={auction =>
-          isAuctionOpen(auction) && auction.id !== sourceAuctionId
-        }
+        isOffered={auction => isRelistTarget(auction, sourceAuctionId)}
         extraAction={{
           icon: "plus",
           label: "New auction",
           onPress: () => setIsCreatingAuction(true),
         }}
       />
-      <PagedLotList
-        lots={lots}
-        renderLot={({ id, lotNumber, title }) => (
-          <LotLine lotNumber={lotNumber} title={title}>
-            <Checkbox
-              label={`Relist lot ${lotNumber}`}
-              value={lotIds.includes(id)}
-              onChange={isChecked =>
-                setLotIds(
-                  isChecked
-                    ? [...lotIds, id]
-                    : lotIds.filter(lotId => lotId !== id),
-                )
-              }
-            />
-          </LotLine>
-        )}
-      />
+      <PagedLotList lots={lots} renderLot={renderLot} />
     </Dialog>
   );
 }
