@@ -10,6 +10,7 @@ import { useLayout } from "@/lib/theme/use-layout";
 
 import { AuctionHeader } from "./_/auction-header";
 import { AuctionToolbar, CameraButton } from "./_/auction-toolbar";
+import { DescribePrompt } from "./_/describe-prompt";
 import { LotBrowser } from "./_/lot-browser";
 import { LotPane } from "./_/lot-pane";
 import { MovedLots } from "./_/moved-lots";
@@ -35,6 +36,9 @@ export function AuctionScreen({
             <AuctionHeader auction={auction} />
             {auction.status !== "merged" && (
               <AuctionToolbar auctionId={auctionId} />
+            )}
+            {!auction.isAutoDescribeEnabled && (
+              <DescribePrompt auctionId={auctionId} />
             )}
             <View className="flex-1 flex-row gap-4">
               <View className={paneLotId ? "w-[38%] max-w-md" : "flex-1"}>

@@ -59,22 +59,17 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
             onPress: () =>
               navigation.navigate("Photos", { auctionId: auction.id }),
           },
-          canEditConsigners && {
-            icon: "handshake",
-            label: "Consigners",
-            onPress: () =>
-              navigation.navigate("Consigners", { auctionId: auction.id }),
-          },
           canUseLibrary && {
             icon: "bookmark",
             label: "Add from library",
             onPress: () =>
               navigation.navigate("AddFromLibrary", { auctionId: auction.id }),
           },
-          canEdit && {
-            icon: "pencil",
-            label: "Edit auction",
-            onPress: () => setOpenDialog("details"),
+          canEditConsigners && {
+            icon: "handshake",
+            label: "Consigners",
+            onPress: () =>
+              navigation.navigate("Consigners", { auctionId: auction.id }),
           },
           auction.status !== "merged" && {
             icon: "list-checks",
@@ -82,10 +77,10 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
             onPress: () =>
               navigation.navigate("PickSheets", { auctionId: auction.id }),
           },
-          canAssign && {
-            icon: "users-round",
-            label: "Assign team",
-            onPress: () => setOpenDialog("team"),
+          canEdit && {
+            icon: "pencil",
+            label: "Edit auction",
+            onPress: () => setOpenDialog("details"),
           },
           canEdit && {
             icon: "sparkles",
@@ -96,6 +91,11 @@ export function AuctionMenu({ auction }: { auction: Auction }): ReactNode {
             icon: "file-text",
             label: "Generate auction text",
             onPress: () => setOpenDialog("text"),
+          },
+          canAssign && {
+            icon: "users-round",
+            label: "Assign team",
+            onPress: () => setOpenDialog("team"),
           },
           mergeSources.length > 0 &&
             auction.status !== "merged" && {

@@ -2,7 +2,6 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
 import {
   resetLotListState,
   useLotListState,
@@ -12,6 +11,7 @@ import { useReplica } from "@/lib/sync/hooks";
 import { BatchProgress } from "./batch-progress";
 import { LotFilterBar } from "./lot-filter-bar";
 import { LotList } from "./lot-list";
+import { NoLots } from "./no-lots";
 import { SelectionHeader } from "./selection-header";
 import { UploadProgress } from "./upload-progress";
 import { useFilteredLotIds } from "./use-filtered-lot-ids";
@@ -29,15 +29,7 @@ export function LotBrowser({
   );
   const lotIds = useFilteredLotIds(auctionId, filterName, query);
 
-  if (!hasLots) {
-    return (
-      <EmptyState
-        icon="camera"
-        title="No lots yet"
-        message="Open the camera and start shooting. Each lot is numbered as you go."
-      />
-    );
-  }
+  if (!hasLots) return <NoLots auctionId={auctionId} />;
   return (
     <View className="flex-1 gap-1.5">
       <LotFilterBar auctionId={auctionId} />

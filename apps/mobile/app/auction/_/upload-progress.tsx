@@ -59,7 +59,7 @@ export function UploadProgress({
         ) : (
           <Button
             variant="ghost"
-            label="Retry"
+            label="Offline · Retry"
             onPress={() => getEngine().syncNow()}
             className="-mr-2 px-2"
           />

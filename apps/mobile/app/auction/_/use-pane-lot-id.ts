@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { useReplica } from "@/lib/sync/hooks";
+import { getScopeStatus, useReplica } from "@/lib/sync/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
 /** Returns the lot to show beside the list on a desktop: the URL's, or else the first. */
@@ -14,6 +14,8 @@ export function usePaneLotId(
   const paneLotId = useReplica(replica => {
     const isMerged = replica.findRow("auction", auctionId)?.status === "merged";
     if (!isDesktop || isMerged) return undefined;
+    // Before the first pull, the replica holds only the lots that events delivered.
+    if (getScopeStatus(replica, auctionId) !== "ready") return undefined;
     return (
       replica.findLiveRow("lot", requestedLotId) ??
       replica.listRows("lot", "auctionId", auctionId)[0]
