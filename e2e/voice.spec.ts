@@ -6,7 +6,6 @@ import {
 import {
   getButton,
   getField,
-  getLotPath,
   pressButton,
 } from "./support/actions";
 import { expect } from "./support/fixtures";
@@ -96,9 +95,12 @@ test("hold to talk fills the lot in the editor", { tag: "@phone" }, async ({
   admin,
   openDevice,
 }) => {
-  const page = await openDevice(admin, getLotPath(await createTestLot(admin)));
-  await pressButton(page, "Dictate");
+  const lot = await createTestLot(admin);
+  const page = await openDevice(admin, `/auction/${lot.auctionId}/voice`);
   await page.getByRole("radio", { name: "Hold to talk" }).click();
+  await pressButton(page, "Back");
+  await pressButton(page, /^Lot 1,/);
+  await pressButton(page, "Dictate");
   await getButton(page, "Hold to talk").hover();
   await page.mouse.down();
   await expect(page.getByText(/Listening · 0:(?!00)/)).toBeVisible();

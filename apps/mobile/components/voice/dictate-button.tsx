@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import type { Lot } from "@lotwright/core/entities/lot";
-import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/button";
 import {
   useUnconfirmedSuffix,
   useVoiceBatch,
@@ -15,10 +15,10 @@ export function DictateButton({ lot }: { lot: Lot }): ReactNode {
   const suffix = useUnconfirmedSuffix(batch);
   return (
     <>
-      <Button
+      <IconButton
         icon="mic"
         label={`Dictate${suffix}`}
-        isIconOnly={suffix === ""}
+        variant={suffix ? "primary" : "tint"}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

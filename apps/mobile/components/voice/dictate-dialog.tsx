@@ -85,7 +85,10 @@ export function DictateDialog({
       onClose={onClose}
       actions={
         <View className="grow flex-row items-center gap-2">
-          <RecordButton recorder={recorder} />
+          <RecordButton
+            recorder={recorder}
+            autoStart={!hasFields && queue.length === 0}
+          />
           <Button
             variant="primary"
             size="large"

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -39,7 +39,16 @@ export function RecordingModeControl({
   );
 }
 
-export function RecordButton({ recorder }: { recorder: Recorder }): ReactNode {
+type RecordButtonProps = {
+  recorder: Recorder;
+  /** In hands-free mode, starts recording on mount. */
+  autoStart?: boolean;
+};
+
+export function RecordButton({
+  recorder,
+  autoStart,
+}: RecordButtonProps): ReactNode {
   const mode = useModeStore(state => state.mode);
   const isRecording = useStore(
     recorder.store,
@@ -53,6 +62,11 @@ export function RecordButton({ recorder }: { recorder: Recorder }): ReactNode {
     void recorder.startRecording(mode);
   }
   const stopRecording = (): Promise<void> => recorder.stopRecording();
+
+  const handleMount = useEffectEvent(() => {
+    if (autoStart && mode === "handsFree") startRecording();
+  });
+  useEffect(() => handleMount(), []);
 
   const pressProps: PressableProps =
     mode === "hold"

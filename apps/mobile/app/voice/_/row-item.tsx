@@ -63,7 +63,12 @@ function RowContent(props: RowItemProps): ReactNode {
             className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2.5 hover:opacity-80 active:opacity-60 web:-outline-offset-2"
             {...triggerProps}
           >
-            <LotTag lotNumber={row.lotNumber} />
+            <View className="min-w-11 items-center gap-1.5">
+              <LotTag lotNumber={row.lotNumber} />
+              {coverPhoto && (
+                <PhotoImage photo={coverPhoto} className="size-10" />
+              )}
+            </View>
             <View className="flex-1">
               <FieldSummary fields={row.fields} existingTitle={lot?.title}>
                 <Badge tone={lot ? "info" : "success"} label={statusLabel} />
@@ -83,9 +88,6 @@ function RowContent(props: RowItemProps): ReactNode {
                 ) : null}
               </FieldSummary>
             </View>
-            {coverPhoto && (
-              <PhotoImage photo={coverPhoto} className="size-10" />
-            )}
           </Pressable>
         )}
       />
