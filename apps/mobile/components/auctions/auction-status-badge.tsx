@@ -13,6 +13,7 @@ export function AuctionStatusBadge({
     <Badge
       label={AUCTION_STATUS_LABELS[status]}
       tone={status === "live" ? "success" : "neutral"}
+      className="border border-line"
     />
   );
 }

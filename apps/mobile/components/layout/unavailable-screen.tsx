@@ -1,3 +1,4 @@
+import { useNavigationState, useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -7,7 +8,7 @@ import { NEEDS_CONNECTION_MESSAGE } from "@/lib/api/errors";
 import { getEngine } from "@/lib/session/workspace";
 
 import { Screen } from "./screen";
-import { ScreenHeader } from "./screen-header";
+import { ScreenHeader, TabHeader } from "./screen-header";
 
 type UnavailableProps = {
   reason: "loading" | "unavailable" | "notFound" | "forbidden";
@@ -52,9 +53,15 @@ export function UnavailableState({ reason }: UnavailableProps): ReactNode {
 }
 
 export function UnavailableScreen({ reason }: UnavailableProps): ReactNode {
+  const isTab = useNavigationState(state => state.type === "tab");
+  const route = useRoute();
   return (
     <Screen>
-      <ScreenHeader title="Lotwright" />
+      {isTab ? (
+        <TabHeader title={route.name} />
+      ) : (
+        <ScreenHeader title="Lotwright" />
+      )}
       <UnavailableState reason={reason} />
     </Screen>
   );

@@ -77,12 +77,16 @@ export function FolderPickerDialog({
       }
     >
       {children}
-      <View className="flex-row">
-        <Breadcrumbs path={node.path} onOpen={setFolderId} />
-      </View>
-      {childNodes.length === 0 ? (
-        <Text className="text-muted">No folders in here.</Text>
+      {tree.root.children.length === 0 ? (
+        <Text className="text-muted">
+          Your library has no folders yet. You can add one now or later.
+        </Text>
       ) : (
+        <View className="flex-row">
+          <Breadcrumbs path={node.path} onOpen={setFolderId} />
+        </View>
+      )}
+      {childNodes.length > 0 && (
         <Card>
           {childNodes.map(({ id, name, subtreeLots }) => (
             <ListItem

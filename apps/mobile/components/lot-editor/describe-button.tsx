@@ -21,7 +21,7 @@ export function DescribeButton({ lot }: { lot: Lot }): ReactNode {
 
   return (
     <Button
-      icon="sparkles"
+      icon={isOnline ? "sparkles" : undefined}
       label={
         isOnline ? (progressLabel ?? "AI describe") : NEEDS_CONNECTION_MESSAGE
       }

@@ -19,7 +19,7 @@ export function AddPhotosButton({
     <Pressable
       role="button"
       aria-label="Add photos"
-      className="h-[88px] w-[70px] items-center justify-center gap-0.5 rounded-xl border border-primary border-dashed hover:bg-tint active:bg-tint tablet:size-36 web:-outline-offset-2"
+      className="h-[84px] min-w-[52px] max-w-[84px] grow items-center justify-center gap-0.5 rounded-xl border border-primary border-dashed hover:bg-tint active:bg-tint tablet:size-36 tablet:max-w-36 web:-outline-offset-2"
       {...props}
     >
       <Icon name={icon} size={22} className="text-primary" />

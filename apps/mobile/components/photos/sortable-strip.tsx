@@ -14,7 +14,8 @@ import type { DragState } from "./strip-drag";
 import { useDragAutoScroll } from "./use-drag-auto-scroll";
 
 const TILE_GAP = 8;
-const TILE_EDGES = { phone: 88, tablet: 144, desktop: 144 };
+/** On a 360-point phone, three tiles and the Add tile fill the width. */
+const TILE_EDGES = { phone: 84, tablet: 144, desktop: 144 };
 
 function TileMenu({
   label,
@@ -141,7 +142,7 @@ export function SortableStrip<Image extends EditableImage>({
       horizontal
       {...autoScrollProps}
       style={{ flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ gap: TILE_GAP }}
+      contentContainerStyle={{ flexGrow: 1, gap: TILE_GAP }}
     >
       {images.map((image, index) => (
         <SortableItem

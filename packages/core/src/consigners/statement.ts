@@ -25,6 +25,7 @@ const STYLES = html`
   table { width: 100%; margin-top: 14pt; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th, td { padding: 5pt; border-bottom: 0.5pt solid silver; text-align: left; }
+  .result { white-space: nowrap; }
   .amount { text-align: right; white-space: nowrap; }`;
 
 function listTotals({
@@ -69,7 +70,7 @@ export function buildStatementDocument(statement: Statement): PrintDocument {
     const amount = getHammerAmount(lot);
     return html`<tr>
       <td>${lot.lotNumber}</td><td>${lot.title}</td><td>${lot.quantity}</td>
-      <td>${formatSaleResult(lot.saleResult)}</td>
+      <td class="result">${formatSaleResult(lot.saleResult)}</td>
       <td class="amount">${amount ? formatExactAmount(amount, currency) : ""}</td>
     </tr>`;
   });

@@ -73,20 +73,20 @@ export function PhotoViewer({ lotId }: { lotId: string }): ReactNode {
         }
         className="absolute top-3 left-3"
       />
-      <View className="absolute bottom-3 left-3 flex-row gap-2">
-        <IconButton
-          icon="chevron-left"
-          label="Previous photo"
-          disabled={!canStep}
-          onPress={() => stepPhoto(-1)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label="Next photo"
-          disabled={!canStep}
-          onPress={() => stepPhoto(1)}
-        />
-      </View>
+      {canStep && (
+        <View className="absolute bottom-3 left-3 flex-row gap-2">
+          <IconButton
+            icon="chevron-left"
+            label="Previous photo"
+            onPress={() => stepPhoto(-1)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label="Next photo"
+            onPress={() => stepPhoto(1)}
+          />
+        </View>
+      )}
       <View className="absolute right-3 bottom-3 flex-row gap-2">
         <IconButton
           icon="zoom-out"
