@@ -5,7 +5,7 @@ import {
   uploadTestPhoto,
 } from "@lotwright/dev/testing/test-catalog";
 
-import { getField, pressButton } from "./support/actions";
+import { getButton, getField, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 test("the lot list and editor have no serious axe violation", {
@@ -34,4 +34,40 @@ test("the rail opens the sheet of shortcuts", { tag: "@desktop" }, async ({
   const page = await openDevice(admin);
   await pressButton(page, "Keyboard shortcuts");
   await expect(page.getByRole("dialog")).toContainText("Approve and next");
+});
+
+test.describe("by keyboard", { tag: "@desktop" }, () => {
+  async function openAuction(admin, openDevice) {
+    const { auctionId } = await createTestLot(admin);
+    return openDevice(admin, `/auction/${auctionId}`);
+  }
+
+  test("Space ticks a checkbox", async ({ admin, openDevice }) => {
+    const page = await openAuction(admin, openDevice);
+    await pressButton(page, "Select lots");
+    const checkbox = page.getByRole("checkbox", { name: "Select all" });
+    await checkbox.press("Space");
+    await expect(checkbox).toBeChecked();
+  });
+
+  test("an arrow key moves through a menu", async ({ admin, openDevice }) => {
+    const page = await openAuction(admin, openDevice);
+    await pressButton(page, "Auction actions");
+    await page.getByRole("menuitem").first().press("ArrowDown");
+    await expect(page.getByRole("menuitem").nth(1)).toBeFocused();
+  });
+
+  test("closing a dialog returns the focus to the menu button that led to it", async ({
+    admin,
+    openDevice,
+  }) => {
+    const page = await openAuction(admin, openDevice);
+    await getButton(page, "Auction actions").press("Enter");
+    await page.getByRole("menuitem", { name: "Edit auction" }).press("Enter");
+    await getButton(
+      page.getByRole("dialog", { name: "Edit auction" }),
+      "Close",
+    ).press("Enter");
+    await expect(getButton(page, "Auction actions")).toBeFocused();
+  });
 });

@@ -3,11 +3,7 @@ import {
   uploadTestPhoto,
 } from "@lotwright/dev/testing/test-catalog";
 
-import {
-  getButton,
-  getField,
-  pressButton,
-} from "./support/actions";
+import { getButton, getField, pressButton } from "./support/actions";
 import { expect } from "./support/fixtures";
 import { test } from "./support/voice-fixtures";
 

@@ -7,8 +7,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ChoiceDialogHost } from "@/components/ui/choice-dialog";
+import { useFocusHistory } from "@/components/ui/focus-history";
 import { ToastHost } from "@/components/ui/toast-host";
 import { TopLayer } from "@/components/ui/top-layer";
+import { useWidgetKeys } from "@/components/ui/widget-keys";
 import { useAnnouncedLocation } from "@/lib/presence/hooks";
 import { useLayout } from "@/lib/theme/use-layout";
 
@@ -31,6 +33,8 @@ export function Shell({
   children: ReactNode;
 }): ReactNode {
   useAnnouncedLocation(state.routes[state.index]?.params);
+  useWidgetKeys();
+  useFocusHistory();
   const tabsRoute = state.routes.find(route => route.name === "Tabs");
   const screenName = state.routes[state.index]?.name ?? "";
   const isFullWindow = FULL_WINDOW_SCREENS.includes(screenName);

@@ -13,6 +13,7 @@ const SHORTCUT_COLUMNS: Record<string, Record<string, string>>[] = [
     Lots: {
       "Previous, next lot": "Alt ↑ ↓",
       "Approve and next": "Ctrl Enter",
+      "Edit the title": "E",
       Regenerate: "R",
       "Review at full size": "F",
       "Previous, next photo": "← →",

@@ -13,6 +13,7 @@ import { useFieldPresence } from "@/components/team/use-field-presence";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useFocusShortcut } from "@/components/ui/use-focus-shortcut";
 import { updateLot } from "@/lib/catalog/lot-actions";
 import { usePermission, useWritePermission } from "@/lib/session/hooks";
 import { useReplica } from "@/lib/sync/hooks";
@@ -30,6 +31,7 @@ export function TextFields({ lot }: { lot: Lot }): ReactNode {
   return (
     <>
       <LotInput
+        ref={useFocusShortcut("e")}
         lot={lot}
         name="title"
         // Wraps, so that a reviewer on a phone can read the whole title.

@@ -5,6 +5,8 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { mergeClasses } from "@/lib/class-names";
 
+import { restoreFocus } from "./focus-history";
+
 type OverlayProps = {
   onClose: () => void;
   /** Positions the content in the window. */
@@ -52,6 +54,7 @@ export function Overlay({
               // The default claims each touch, which blocks a nested ScrollView on phones.
               onStartShouldSetResponder={undefined}
               onOpenAutoFocus={focusDialog}
+              onCloseAutoFocus={restoreFocus}
               onInteractOutside={event => event.preventDefault()}
             >
               {children}

@@ -1,0 +1,2 @@
+/** Phones operate controls by role without the app's help. */
+export function useWidgetKeys(): void {}
