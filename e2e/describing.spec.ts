@@ -81,3 +81,13 @@ test("AI describe asks before it overwrites a typed title", {
   );
   await expect(getField(page, "Title")).toHaveValue("My title");
 });
+
+test("an auction with only photos offers to describe them", {
+  tag: "@phone",
+}, async ({ admin, openDevice }) => {
+  const lot = await createTestLot(admin);
+  await uploadTestPhoto(admin, lot.id);
+  const page = await openDevice(admin, `/auction/${lot.auctionId}`);
+  await pressButton(page, "Describe 1 lot");
+  await expect(page.getByText(DEFAULT_MODEL_ANSWER.title)).toBeVisible();
+});

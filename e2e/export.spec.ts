@@ -1,3 +1,5 @@
+import { createTestLot } from "@lotwright/dev/testing/test-catalog";
+
 import { pressButton, readDownload } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
@@ -46,4 +48,16 @@ test("titles over HiBid's limit are shortened at once @phone", async ({
   await expect
     .poll(async () => (await admin.api.lot.list({ id })).items[0].title)
     .toBe("Carved Mahogany Side Chair Chippendale Style");
+});
+
+test("a lot that is already relisted names its copy @phone", async ({
+  admin,
+  openDevice,
+}) => {
+  const lot = await createTestLot(admin, { saleResult: "unsold" });
+  const { id } = await admin.api.auction.create({ title: "Fall Sale" });
+  await admin.api.importJob.relistLots({ auctionId: id, lotIds: [lot.id] });
+  const page = await openDevice(admin, `/auction/${lot.auctionId}/export`);
+  await pressButton(page, /^Relist unsold lots/);
+  await expect(page.getByText("Lot 1 in Fall Sale")).toBeVisible();
 });

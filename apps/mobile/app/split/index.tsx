@@ -68,9 +68,9 @@ function SplitForm({ auctionId, lotId }: SplitParams): ReactNode {
   );
 
   return (
-    <Screen>
+    <Screen className="max-w-3xl">
       <ScreenHeader title={`Split lot ${lot.lotNumber}`} />
-      <ScreenScrollView className="w-full max-w-4xl gap-3 self-center pb-6">
+      <ScreenScrollView className="gap-3 pb-6">
         <Card className="flex-row items-center gap-2 p-3.5">
           <View className="flex-1">
             <Text variant="strong">Number of parts</Text>
@@ -118,7 +118,7 @@ function SplitForm({ auctionId, lotId }: SplitParams): ReactNode {
           result and hammer price are not copied.
         </Text>
       </ScreenScrollView>
-      <ActionBar className="justify-end">
+      <ActionBar isInColumn>
         <Button
           variant="primary"
           size="large"
@@ -135,7 +135,7 @@ function SplitForm({ auctionId, lotId }: SplitParams): ReactNode {
               { onSuccess: finishSplit },
             )
           }
-          className="grow tablet:grow-0"
+          className="grow"
         />
       </ActionBar>
     </Screen>

@@ -80,13 +80,23 @@ export function ScreenScrollView({
   );
 }
 
+type ActionBarProps = ContainerProps & {
+  /** True on a screen that is a centered column, where only a phone shows the bar's surface. */
+  isInColumn?: boolean;
+};
+
 /** The bar that holds a screen's main action at the bottom. */
-export function ActionBar({ className, children }: ContainerProps): ReactNode {
+export function ActionBar({
+  isInColumn,
+  className,
+  children,
+}: ActionBarProps): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
   return (
     <View
       className={mergeClasses(
         "flex-row items-center gap-2 border-line border-t bg-card px-4 pt-3 tablet:px-6",
+        isInColumn && "tablet:mb-3 tablet:border-t-0 tablet:bg-transparent",
         className,
       )}
       style={{ paddingBottom }}

@@ -1,5 +1,6 @@
 import { useNavigationState, useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -18,7 +19,11 @@ type UnavailableProps = {
 export function UnavailableState({ reason }: UnavailableProps): ReactNode {
   switch (reason) {
     case "loading":
-      return <ListSkeleton />;
+      return (
+        <View className="px-1 tablet:px-3">
+          <ListSkeleton />
+        </View>
+      );
     case "unavailable":
       return (
         <EmptyState

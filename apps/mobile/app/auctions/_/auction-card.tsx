@@ -58,7 +58,11 @@ export function AuctionCard({
           {coverPhoto ? (
             <StoredImage image={coverPhoto} size="preview" />
           ) : (
-            <Icon name="camera" size={36} className="text-primary opacity-50" />
+            <Icon
+              name={auction.status === "merged" ? "merge" : "camera"}
+              size={36}
+              className="text-primary opacity-50"
+            />
           )}
           {isSelecting ? (
             <View className="absolute top-2 right-2 rounded-xl bg-card p-2">

@@ -45,7 +45,7 @@ function DownloadItem({
       {...itemProps}
       detail={
         receivedBytes > 0
-          ? `${formatMegabytes(receivedBytes)} downloaded`
+          ? `Downloading ${detail} · ${formatMegabytes(receivedBytes)} so far`
           : idleDetail
       }
       trailing={isPending ? <ActivityIndicator /> : DOWNLOAD_ICON}
@@ -86,7 +86,7 @@ function PhotosZipItem({
     <DownloadItem
       icon="file-archive"
       title="Photos ZIP"
-      detail={`${formatCount(photoCount, "photo")} · crops applied`}
+      detail={`${formatCount(photoCount, "photo")}, as cropped`}
       path={`/auctions/${id}/images.zip?format=${formatName}`}
       filename={buildFilename(title, "photos.zip")}
     />

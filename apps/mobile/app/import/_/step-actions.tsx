@@ -22,7 +22,7 @@ export function StepActions({
 }: StepActionsProps): ReactNode {
   const isOnline = useIsOnline();
   return (
-    <ActionBar className="tablet:border-t-0 tablet:bg-background tablet:pb-6">
+    <ActionBar isInColumn>
       {onPrevious && (
         <Button
           size="large"

@@ -92,9 +92,9 @@ export function MergeForm({ sources, onReorder }: MergeFormProps): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen className="max-w-3xl">
       <ScreenHeader title="Merge auctions" />
-      <ScreenScrollView className="w-full max-w-3xl self-center pb-6">
+      <ScreenScrollView className="pb-6">
         <TextField
           ref={titleInputRef}
           label="Title"
@@ -138,7 +138,7 @@ export function MergeForm({ sources, onReorder }: MergeFormProps): ReactNode {
           />
         ))}
       </ScreenScrollView>
-      <ActionBar className="justify-end">
+      <ActionBar isInColumn>
         <Button
           variant="primary"
           size="large"
@@ -147,7 +147,7 @@ export function MergeForm({ sources, onReorder }: MergeFormProps): ReactNode {
           disabled={!isOnline || !isResolved}
           isLoading={mergeCommand.isPending || preview.isLoading}
           onPress={confirmMerge}
-          className="grow tablet:grow-0"
+          className="grow"
         />
       </ActionBar>
     </Screen>

@@ -31,11 +31,7 @@ const LotPhotos = memo(function LotPhotos({
   const photos = useRows("photo", "lotId", lot.id);
   return (
     <View className="px-3 pb-3">
-      <View className="min-h-11 flex-row items-center gap-2 px-1">
-        <LotTag lotNumber={lot.lotNumber} />
-        <Text variant="strong" numberOfLines={1} className="flex-1">
-          {lot.title || "Untitled lot"}
-        </Text>
+      <View className="-ml-2 min-h-11 flex-row items-center pr-1">
         {canEdit && (
           <Checkbox
             label={`Select lot ${lot.lotNumber}`}
@@ -43,6 +39,10 @@ const LotPhotos = memo(function LotPhotos({
             onChange={() => onToggle(photos)}
           />
         )}
+        <LotTag lotNumber={lot.lotNumber} />
+        <Text variant="strong" numberOfLines={1} className="ml-2 flex-1">
+          {lot.title || "Untitled lot"}
+        </Text>
       </View>
       <View className="flex-row flex-wrap">
         {photos.map((photo, index) => {

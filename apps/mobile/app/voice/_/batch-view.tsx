@@ -88,7 +88,7 @@ export function BatchView({ auctionId }: { auctionId: string }): ReactNode {
           />
         )}
       </AutoScrollView>
-      <ActionBar className="pt-2 tablet:border-t-0 tablet:bg-transparent">
+      <ActionBar isInColumn className="pt-2">
         <RecordButton recorder={recorder} />
         <Button
           variant="primary"
