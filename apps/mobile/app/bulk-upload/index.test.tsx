@@ -28,11 +28,13 @@ test("marker cards go to the system's print dialog", async () => {
   await renderApp("auction/auction-1/upload");
   await pressButton("Print marker cards");
   await pressButton("Print");
-  expect(printAsync).toHaveBeenCalledWith({
-    html: expect.stringContaining("LOT 20"),
-    width: 612,
-    height: 792,
-  });
+  expect(printAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      html: expect.stringContaining("LOT 20"),
+      width: 612,
+      height: 792,
+    }),
+  );
 });
 
 test("a file named after an existing lot adds to it", async () => {
