@@ -1,5 +1,6 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
+import { getFirstItem } from "@lotwright/core/collections";
 import { idSchema } from "@lotwright/core/entities/base";
 import type { Database } from "@/api/db/connection";
 import type { StoredRow } from "@/api/db/entity-tables";
@@ -11,12 +12,30 @@ type CursorSource = {
   company: StoredRow<"company">;
   auction: StoredRow<"auction"> | null;
   actor: Actor;
+  databaseId: string;
 };
 
-function getCursorPrefix({ company, auction, actor }: CursorSource): string {
+/**
+ * Identifies this copy of the database, since a restore creates it or its tables anew.
+ * A device also holds rows newer than its cursor, so even an older cursor must end then.
+ */
+export async function getDatabaseId(database: Database): Promise<string> {
+  const rows = await database
+    .select({ id: sql<string>`oid || '-' || 'companies'::regclass::oid` })
+    .from(sql`pg_database`)
+    .where(sql`datname = current_database()`);
+  return getFirstItem(rows).id;
+}
+
+function getCursorPrefix({
+  company,
+  auction,
+  actor,
+  databaseId,
+}: CursorSource): string {
   // A merge moves rows out without tombstones, so it must reset the scope.
   const mergeMarker = auction?.status === "merged" ? "merged." : "";
-  return `${mergeMarker}${company.syncEpoch}.${actor.role}.${actor.memberVersion}.`;
+  return `${mergeMarker}${databaseId}.${company.syncEpoch}.${actor.role}.${actor.memberVersion}.`;
 }
 
 export function formatCursor(source: CursorSource, version: number): string {

@@ -15,7 +15,7 @@ import type { Database } from "@/api/db/connection";
 import { getEntityTable } from "@/api/db/entity-tables";
 import type { Actor } from "@/api/domains/accounts/sessions";
 
-import { findCursorVersion, formatCursor } from "./cursor";
+import { findCursorVersion, formatCursor, getDatabaseId } from "./cursor";
 
 const PAGE_SIZE = 2000;
 
@@ -72,7 +72,8 @@ export function pullChanges(
           ? null
           : await reader.getRow("auction", scope, { includeDeleted: true });
 
-      const cursorSource = { company, auction, actor };
+      const databaseId = await getDatabaseId(snapshot);
+      const cursorSource = { company, auction, actor, databaseId };
       const afterVersion = await findCursorVersion(
         snapshot,
         cursorSource,
