@@ -11,6 +11,7 @@ import { type LayoutChangeEvent, View } from "react-native";
 import { chunkItems } from "@lotwright/core/collections";
 import type { SavedLot } from "@lotwright/core/entities/library";
 import type { FolderNode } from "@lotwright/core/library/tree";
+import type { Size } from "@lotwright/core/photo-geometry";
 import { VirtualList, type VirtualListRef } from "@/components/ui/virtual-list";
 
 import { FolderCard } from "./folder-card";
@@ -21,10 +22,13 @@ import {
 } from "./list-sections";
 import { SavedLotItem } from "./saved-lot-item";
 import type { BrowserState } from "./use-browser-state";
+import { useIsFirstFrame } from "./use-is-first-frame";
 import { useViewPreferences } from "./view-preferences";
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_CARD_WIDTH = 165;
+const MIN_CARD_HEIGHT = 165;
+const MIN_LIST_ROW_HEIGHT = 80;
 /** FlashList lays out all of its data on each change, so it gets one page at a time. */
 const PAGE_SIZE = 120;
 
@@ -67,10 +71,10 @@ function GridRow({
 
 function ItemGrid({
   browser,
-  columnCount,
+  size,
 }: {
   browser: BrowserState;
-  columnCount: number;
+  size: Size;
 }): ReactNode {
   const { isGrid, sortOrder } = useViewPreferences();
   const listRef = useRef<VirtualListRef<Row>>(null);
@@ -84,10 +88,20 @@ function ItemGrid({
   });
   useEffect(() => resetScroll(contentKey), [contentKey]);
 
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor(size.width / MIN_CARD_WIDTH),
+  );
   const lotColumnCount = isGrid ? columnCount : 1;
+  // A folder appears sooner if its offscreen rows mount one frame later.
+  const isOpeningFolder = useIsFirstFrame(currentNode.id);
+  const screenRowCount = Math.ceil(
+    size.height / (isGrid ? MIN_CARD_HEIGHT : MIN_LIST_ROW_HEIGHT),
+  );
+  const lotCount = isOpeningFolder ? screenRowCount * lotColumnCount : lotLimit;
   const rows = buildRows(
     chunkItems(isSearching ? [] : currentNode.children, columnCount),
-    chunkItems(visibleLots.slice(0, lotLimit), lotColumnCount),
+    chunkItems(visibleLots.slice(0, lotCount), lotColumnCount),
   );
 
   function renderFolder(node: FolderNode): ReactNode {
@@ -140,14 +154,11 @@ function ItemGrid({
 }
 
 export function LibraryList({ browser }: { browser: BrowserState }): ReactNode {
-  const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers reports a width of 0 on the web.
-    if (layout.width > 0)
-      setColumnCount(
-        Math.max(MIN_COLUMN_COUNT, Math.floor(layout.width / MIN_CARD_WIDTH)),
-      );
+    if (layout.width > 0) setSize(layout);
   }
 
   return (
@@ -157,7 +168,7 @@ export function LibraryList({ browser }: { browser: BrowserState }): ReactNode {
       className="mx-[11px] flex-1 tablet:mx-[19px]"
       onLayout={handleLayout}
     >
-      <ItemGrid browser={browser} columnCount={columnCount} />
+      <ItemGrid browser={browser} size={size} />
     </View>
   );
 }
