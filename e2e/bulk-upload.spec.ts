@@ -85,7 +85,7 @@ test("a QR marker is read offline, and its lot uploads later @phone", async ({
     files,
   );
   await confirmAfterScan(page, "Create 2 lots from 2 photos");
-  await expect(getVisibleText(page, "Uploaded 0 of 2")).toBeVisible();
+  await expect(getVisibleText(page, "Upload paused at 0 of 2")).toBeVisible();
 
   await page.context().setOffline(false);
   await page.reload();

@@ -72,6 +72,7 @@ function ConsignerReport({
     companyName: company.name,
     currency: company.currency,
     auctionTitle: auction.title,
+    saleDate: auction.saleDate,
     consigner,
     lots,
   };

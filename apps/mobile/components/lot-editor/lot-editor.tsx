@@ -3,7 +3,8 @@ import { View } from "react-native";
 
 import type { Lot } from "@lotwright/core/entities/lot";
 import { ScreenScrollView } from "@/components/layout/screen";
-import { useWritePermission } from "@/lib/session/hooks";
+import { Text } from "@/components/ui/text";
+import { usePermission, useWritePermission } from "@/lib/session/hooks";
 
 import { ApprovalBar } from "./approval-bar";
 import { FullSizeButton } from "./full-size-button";
@@ -30,6 +31,7 @@ export function LotEditor({
   onClose,
 }: LotEditorProps): ReactNode {
   const canEdit = useWritePermission("lot.edit", lot.auctionId);
+  const hasEditPermission = usePermission("lot.edit");
   const stepper = useLotStepper(lot);
   const { openPreviousLot, openNextLot } = stepper;
 
@@ -47,6 +49,11 @@ export function LotEditor({
         <PhotoStrip lot={lot} />
         {!isPane && <LotToolbar lot={lot} />}
         <LotNotices lot={lot} />
+        {!hasEditPermission && (
+          <Text variant="caption">
+            You can change the photos. A cataloger writes the rest.
+          </Text>
+        )}
         <TextFields lot={lot} />
         <MainFields lot={lot} />
         <ResultFields lot={lot} />

@@ -39,13 +39,25 @@ test("a per-item lot's hammer price is already its total", () => {
   expect(buildConsignerReport([lot], null).hammerTotal).toBe("75.00");
 });
 
-test("a printed statement escapes lot titles", () => {
-  const { markup } = buildStatementDocument({
+function buildStatementMarkup(fields) {
+  return buildStatementDocument({
     companyName: "Test Auctions",
     currency: "USD",
     auctionTitle: "Spring Sale",
+    saleDate: null,
     consigner: { name: "Mill House", code: "MIL", commissionPct: null },
-    lots: [buildSoldLot("5.00", { title: "<b>Vase" })],
-  });
-  expect(markup).toContain("&lt;b&gt;Vase");
+    lots: [],
+    ...fields,
+  }).markup;
+}
+
+test("a printed statement escapes lot titles", () => {
+  const lots = [buildSoldLot("5.00", { title: "<b>Vase" })];
+  expect(buildStatementMarkup({ lots })).toContain("&lt;b&gt;Vase");
+});
+
+test("a printed statement gives the sale date", () => {
+  expect(buildStatementMarkup({ saleDate: "2030-03-01" })).toContain(
+    "Spring Sale · March 1, 2030",
+  );
 });

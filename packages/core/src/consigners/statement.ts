@@ -11,11 +11,20 @@ export type Statement = {
   companyName: string;
   currency: Currency;
   auctionTitle: string;
+  saleDate: string | null;
   consigner: Consigner;
   lots: readonly Lot[];
 };
 
 const LETTER_PAPER_CURRENCIES: Currency[] = ["USD", "CAD"];
+
+// A date-only string parses as UTC midnight.
+const SALE_DATE_FORMAT = new Intl.DateTimeFormat("en-US", {
+  year: "numeric",
+  month: "long",
+  day: "numeric",
+  timeZone: "UTC",
+});
 
 const STYLES = html`
   body { font-size: 10pt; }
@@ -64,7 +73,11 @@ export function formatStatementCsv(statement: Statement): string {
 }
 
 export function buildStatementDocument(statement: Statement): PrintDocument {
-  const { companyName, currency, auctionTitle, consigner, lots } = statement;
+  const { companyName, currency, auctionTitle, saleDate, consigner, lots } =
+    statement;
+  const dateSuffix = saleDate
+    ? ` · ${SALE_DATE_FORMAT.format(new Date(saleDate))}`
+    : "";
   const { soldCount } = buildConsignerReport(lots, consigner.commissionPct);
   const lotRows = lots.map(lot => {
     const amount = getHammerAmount(lot);
@@ -85,7 +98,7 @@ export function buildStatementDocument(statement: Statement): PrintDocument {
     paperSize: LETTER_PAPER_CURRENCIES.includes(currency) ? "Letter" : "A4",
     styles: STYLES,
     body: html`<h1>${companyName}</h1>
-      <p>Consigner statement · ${auctionTitle}</p>
+      <p>Consigner statement · ${auctionTitle}${dateSuffix}</p>
       <h2>${consigner.name} (${consigner.code})</h2>
       <p>${formatCount(lots.length, "lot")}, ${soldCount} sold</p>
       <table>

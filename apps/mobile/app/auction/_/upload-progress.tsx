@@ -50,16 +50,17 @@ export function UploadProgress({
     <Card className="px-3.5 pb-3">
       <View className="min-h-11 flex-row items-center gap-2">
         <Icon name="cloud-upload" size={16} className="text-primary" />
-        <Text
-          variant="label"
-          className="flex-1 tabular-nums"
-        >{`Uploaded ${uploadedCount} of ${totalCount}`}</Text>
+        <Text variant="label" className="flex-1 tabular-nums">
+          {isOnline
+            ? `Uploaded ${uploadedCount} of ${totalCount}`
+            : `Upload paused at ${uploadedCount} of ${totalCount}`}
+        </Text>
         {isOnline ? (
           <RemainingTime key={totalCount} pendingCount={pendingCount} />
         ) : (
           <Button
             variant="ghost"
-            label="Offline · Retry"
+            label="Retry"
             onPress={() => getEngine().syncNow()}
             className="-mr-2 px-2"
           />
