@@ -6,6 +6,7 @@ import { useSessionStore } from "@/lib/session/workspace";
 
 import { FloatingTabs } from "./_/floating-tabs";
 import { Shell } from "./_/shell";
+import { TabScene } from "./_/tab-scene";
 import { AuctionScreen } from "./auction";
 import { AuctionsScreen } from "./auctions";
 import { BulkUploadScreen } from "./bulk-upload";
@@ -47,6 +48,7 @@ function useIsSignedOut(): boolean {
 // The API owns the plural paths (/auctions, /lots), so screens use other ones.
 const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
   tabBar: ({ state }) => (
     <FloatingTabs activeTabName={state.routeNames[state.index]} />
   ),

@@ -19,7 +19,8 @@ const VARIANT_CLASSES = {
 };
 
 /** Hover and press feedback for any filled control. */
-export const PRESS_FEEDBACK_CLASSES = "hover:opacity-90 active:opacity-70";
+export const PRESS_FEEDBACK_CLASSES =
+  "web:hover:brightness-95 active:opacity-70";
 
 export type ButtonVariant = keyof typeof VARIANT_CLASSES;
 
@@ -59,7 +60,7 @@ export function Button({
         isIconOnly && "px-0",
         surface,
         PRESS_FEEDBACK_CLASSES,
-        disabled && "opacity-40 hover:opacity-40",
+        disabled && "opacity-40",
         className,
       )}
       {...props}
