@@ -63,7 +63,7 @@ function RowContent(props: RowItemProps): ReactNode {
             className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2.5 hover:opacity-80 active:opacity-60 web:-outline-offset-2"
             {...triggerProps}
           >
-            <View className="min-w-11 items-center gap-1.5">
+            <View className="min-w-11 items-center gap-1.5 tablet:flex-row tablet:gap-2.5">
               <LotTag lotNumber={row.lotNumber} />
               {coverPhoto && (
                 <PhotoImage photo={coverPhoto} className="size-10" />
