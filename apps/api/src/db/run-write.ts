@@ -48,8 +48,11 @@ export function runWrite<Result>(
 
     await refreshAuctionSummaries(writer);
 
-    await transaction.insert(pastCommits).values({ id: company.commitId });
+    const pastCommit = transaction
+      .$with("past_commit")
+      .as(transaction.insert(pastCommits).values({ id: company.commitId }));
     await transaction
+      .with(pastCommit)
       .update(companies)
       .set({ versionCounter: writer.versionCounter, commitId: randomUUID() })
       .where(companyFilter);

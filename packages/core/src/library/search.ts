@@ -2,6 +2,7 @@ import type { SavedLot } from "../entities/library";
 import { normalizeSearchText } from "../text";
 
 type SearchText = { title: string; allFields: string };
+type SearchEntry = { savedLot: SavedLot; text: SearchText };
 type TermMatcher = (text: string) => boolean;
 
 /** Short words and codes are excluded: one edit makes them a different term. */
@@ -53,6 +54,22 @@ function createTypoMatcher(term: string): TermMatcher {
     (text.includes(head) || text.includes(tail)) && pattern.test(text);
 }
 
+function listMatches(
+  candidates: SearchEntry[],
+  matchers: TermMatcher[],
+): SavedLot[] {
+  const hasAllTerms: TermMatcher = text =>
+    matchers.every(hasTerm => hasTerm(text));
+  const titleMatches: SavedLot[] = [];
+  const otherMatches: SavedLot[] = [];
+  for (const { savedLot, text } of candidates) {
+    if (!hasAllTerms(text.allFields)) continue;
+    if (hasAllTerms(text.title)) titleMatches.push(savedLot);
+    else otherMatches.push(savedLot);
+  }
+  return titleMatches.concat(otherMatches);
+}
+
 /**
  * Returns a function that lists the saved lots with every term of a query,
  * title matches first. Typos are tolerated if nothing matches exactly.
@@ -65,26 +82,31 @@ export function createLibrarySearch(
     text: getSearchText(savedLot),
   }));
 
-  function listMatches(matchers: TermMatcher[]): SavedLot[] {
-    const hasAllTerms: TermMatcher = text =>
-      matchers.every(hasTerm => hasTerm(text));
-    const titleMatches: SavedLot[] = [];
-    const otherMatches: SavedLot[] = [];
-    for (const { savedLot, text } of entries) {
-      if (!hasAllTerms(text.allFields)) continue;
-      if (hasAllTerms(text.title)) titleMatches.push(savedLot);
-      else otherMatches.push(savedLot);
+  let lastCandidates = { key: "", entries };
+
+  /** Lists the entries that can match `terms`. The result is kept while the user types the next term. */
+  function listCandidates(terms: string[]): SearchEntry[] {
+    const key = terms.join(" ");
+    if (key !== lastCandidates.key) {
+      const matchers = terms.map(createTypoMatcher);
+      lastCandidates = {
+        key,
+        entries: entries.filter(({ text }) =>
+          matchers.every(hasTerm => hasTerm(text.allFields)),
+        ),
+      };
     }
-    return titleMatches.concat(otherMatches);
+    return lastCandidates.entries;
   }
 
   return query => {
     const terms = normalizeText(query)
       .split(/[\s,-]+/)
       .filter(Boolean);
-    const exactMatches = listMatches(terms.map(createExactMatcher));
+    const candidates = listCandidates(terms.slice(0, -1));
+    const exactMatches = listMatches(candidates, terms.map(createExactMatcher));
     return exactMatches.length > 0
       ? exactMatches
-      : listMatches(terms.map(createTypoMatcher));
+      : listMatches(candidates, terms.map(createTypoMatcher));
   };
 }

@@ -1,5 +1,6 @@
 // Writes stored (uncompressed) entries per PKWARE's APPNOTE. The ZIP libraries
 // compute CRC-32 in JavaScript, which dominates their time on photos.
+import { setImmediate } from "node:timers/promises";
 import { crc32 } from "node:zlib";
 
 export type ZipEntry = { filename: string; chunks: Buffer[] };
@@ -9,6 +10,7 @@ const STORED_VERSION = 10;
 const UTF8_FILENAME_FLAG = 0x0800;
 const MAX_UINT16 = 0xffff;
 const MAX_UINT32 = 0xffffffff;
+const SLICE_BYTES = 512 * 1024;
 
 type IntegerField = [byteCount: 2 | 4 | 8, value: number];
 
@@ -26,8 +28,26 @@ function countBytes(chunks: Buffer[]): number {
   return chunks.reduce((total, chunk) => total + chunk.length, 0);
 }
 
+/** Yields to the event loop between slices, so that a fast download does not delay other requests. */
+async function* sliceChunks(chunks: Buffer[]): AsyncGenerator<Buffer> {
+  for (const chunk of chunks) {
+    for (let start = 0; start < chunk.length; start += SLICE_BYTES) {
+      if (start > 0) await setImmediate();
+      yield chunk.subarray(start, start + SLICE_BYTES);
+    }
+  }
+}
+
+async function computeChecksum(chunks: Buffer[]): Promise<number> {
+  let checksum = 0;
+  for await (const slice of sliceChunks(chunks))
+    checksum = crc32(slice, checksum);
+  return checksum;
+}
+
 function buildHeaders(
   { filename, chunks }: ZipEntry,
+  checksum: number,
   offset: number,
   date: Date,
 ): { localHeader: Buffer; directoryHeader: Buffer } {
@@ -48,10 +68,7 @@ function buildHeaders(
         ((date.getMonth() + 1) << 5) |
         date.getDate(),
     ],
-    checksum: [
-      4,
-      chunks.reduce((checksum, chunk) => crc32(chunk, checksum), 0),
-    ],
+    checksum: [4, checksum],
     compressedSize: [4, size],
     uncompressedSize: [4, size],
     nameLength: [2, name.length],
@@ -123,11 +140,17 @@ export async function* generateZip(
   const directory: Buffer[] = [];
   let offset = 0;
   for await (const entry of entries) {
-    const { localHeader, directoryHeader } = buildHeaders(entry, offset, date);
+    const checksum = await computeChecksum(entry.chunks);
+    const { localHeader, directoryHeader } = buildHeaders(
+      entry,
+      checksum,
+      offset,
+      date,
+    );
     directory.push(directoryHeader);
     offset += localHeader.length + countBytes(entry.chunks);
     yield localHeader;
-    yield* entry.chunks;
+    yield* sliceChunks(entry.chunks);
   }
   yield Buffer.concat([
     ...directory,

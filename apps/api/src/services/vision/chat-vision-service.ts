@@ -15,6 +15,8 @@ type ChatVisionOptions = {
   timeoutMs: number;
 };
 
+const ANSWER_JSON_SCHEMA = z.toJSONSchema(catalogTextSchema);
+
 function buildRequestBody(
   model: string,
   { instructions, knownFacts, images }: VisionPrompt,
@@ -32,7 +34,7 @@ function buildRequestBody(
       type: "json_schema",
       json_schema: {
         name: "catalog_text",
-        schema: z.toJSONSchema(catalogTextSchema),
+        schema: ANSWER_JSON_SCHEMA,
       },
     },
     messages: [

@@ -4,7 +4,10 @@ import { useEffect, useState } from "react";
 export function useIsFirstFrame(key: string | null): boolean {
   const [drawnKey, setDrawnKey] = useState(key);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setDrawnKey(key));
+    // A frame callback runs before its frame is drawn, so the second one is awaited.
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(() => setDrawnKey(key));
+    });
     return () => cancelAnimationFrame(frameId);
   }, [key]);
   return drawnKey !== key;
