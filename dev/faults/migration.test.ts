@@ -59,7 +59,7 @@ test("rows of the first schema are readable after all migrations", async () => {
     member: { name: "Ada", role: "admin" },
     auction: { title: "Spring Sale", lotCount: 1 },
     consigner: { name: "Miller" },
-    lot: { title: "Oak chair", reserve: "50.00" },
+    lot: { title: "Oak chair", reserve: "50.00", isLibraryCopy: false },
     photo: { uploadState: "uploaded" },
     folder: { name: "Chairs" },
     savedLot: { title: "Oak chair" },

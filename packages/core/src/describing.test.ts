@@ -7,6 +7,8 @@ test.each([
   [{ aiFields: [] }, "none"],
   [{ aiFields: ["title"] }, "checkWording"],
   [{ aiFields: ["title"], aiHint: "it is antique" }, "aiDraft"],
+  [{ isLibraryCopy: true }, "libraryCopy"],
+  [{ isLibraryCopy: true, isApproved: true }, "approved"],
   [{ aiFields: ["title"], isApproved: true }, "approved"],
 ])("an Antique Chair with %j has review status %s", (fields, expected) => {
   expect(

@@ -3,7 +3,12 @@ import { isDescriptionPending, type Lot } from "./entities/lot";
 import { findLotClaims } from "./wording";
 
 export type ReviewStatus =
-  "approved" | "checkWording" | "suggestion" | "aiDraft" | "none";
+  | "approved"
+  | "checkWording"
+  | "suggestion"
+  | "aiDraft"
+  | "libraryCopy"
+  | "none";
 
 // Rows are immutable, so a row's status can be cached by identity.
 const reviewStatusCache = new WeakMap<Lot, ReviewStatus>();
@@ -12,7 +17,8 @@ function computeReviewStatus(lot: Lot): ReviewStatus {
   if (lot.isApproved) return "approved";
   if (findLotClaims(lot).length > 0) return "checkWording";
   if (lot.aiSuggestion) return "suggestion";
-  return lot.aiFields.length > 0 ? "aiDraft" : "none";
+  if (lot.aiFields.length > 0) return "aiDraft";
+  return lot.isLibraryCopy ? "libraryCopy" : "none";
 }
 
 export function getReviewStatus(lot: Lot): ReviewStatus {

@@ -1,4 +1,5 @@
 import { groupItems } from "./collections";
+import { getReviewStatus } from "./describing";
 import type { Lot } from "./entities/lot";
 import type { Photo } from "./entities/photo";
 import { getCropRectangle } from "./photo-geometry";
@@ -16,7 +17,8 @@ export type UploadCheckName =
   | "extraPhotos"
   | "smallPhotos"
   | "pendingPhotos"
-  | "unreviewedText";
+  | "unreviewedText"
+  | "unreviewedCopy";
 
 type UploadCheck = {
   name: UploadCheckName;
@@ -107,6 +109,11 @@ function listChecks(format: CatalogFormat): UploadCheck[] {
       name: "unreviewedText",
       finding: "unreviewed AI text",
       isFailing: lot => lot.aiFields.length > 0 && !lot.isApproved,
+    },
+    {
+      name: "unreviewedCopy",
+      finding: "unreviewed text from the library",
+      isFailing: lot => getReviewStatus(lot) === "libraryCopy",
     },
   ];
 }

@@ -8,6 +8,9 @@ export function LotStatusBadge({ lot }: { lot: Lot }): ReactNode {
   if (lot.aiStatus === "queued") return <Badge icon="clock" label="Queued" />;
   if (lot.aiStatus === "running")
     return <Badge tone="info" icon="loader" label="Describing" />;
+  if (lot.saleResult === "sold")
+    return <Badge tone="success" icon="gavel" label="Sold" />;
+  if (lot.saleResult === "unsold") return <Badge label="Unsold" />;
   if (lot.isApproved)
     return <Badge tone="success" icon="check" label="Approved" />;
   if (lot.aiStatus === "failed")
@@ -20,5 +23,7 @@ export function LotStatusBadge({ lot }: { lot: Lot }): ReactNode {
     return <Badge tone="info" icon="sparkles" label="Suggestion" />;
   if (reviewStatus === "aiDraft")
     return <Badge tone="info" icon="sparkles" label="AI draft" />;
+  if (reviewStatus === "libraryCopy")
+    return <Badge tone="info" icon="bookmark" label="From library" />;
   return null;
 }

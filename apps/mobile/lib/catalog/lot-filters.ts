@@ -26,6 +26,7 @@ export const LOT_FILTERS = {
     "checkWording",
     "suggestion",
     "aiDraft",
+    "libraryCopy",
   ]),
   checkWording: createStatusFilter("Check wording", ["checkWording"]),
   aiDraft: createStatusFilter("AI draft", ["aiDraft"]),
@@ -43,6 +44,8 @@ export const LOT_FILTERS = {
     label: "No text",
     matches: lot => lot.title === "" || lot.description === "",
   },
+  sold: { label: "Sold", matches: lot => lot.saleResult === "sold" },
+  unsold: { label: "Unsold", matches: lot => lot.saleResult === "unsold" },
 } satisfies Record<string, LotFilter>;
 
 export type LotFilterName = keyof typeof LOT_FILTERS;

@@ -6,12 +6,14 @@ export async function downloadFile(
   url: string,
   filename: string,
   onProgress?: (receivedBytes: number) => void,
+  signal?: AbortSignal,
 ): Promise<void> {
   const file = await File.downloadFileAsync(
     url,
     new File(Paths.cache, filename),
     {
       idempotent: true,
+      signal,
       onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
     },
   );

@@ -3,6 +3,7 @@ export async function downloadFile(
   url: string,
   filename: string,
   _onProgress?: (receivedBytes: number) => void,
+  _signal?: AbortSignal,
 ): Promise<void> {
   const anchor = document.createElement("a");
   anchor.href = url;

@@ -62,6 +62,8 @@ export const lotSchema = syncedRowSchema.extend({
   renumberedFrom: z.string().nullable(),
   /** The auction and number that the lot had before each merge or relisting, oldest first. */
   origins: z.array(originSchema),
+  /** True if the lot was copied from a saved lot, whose text may not fit this item. */
+  isLibraryCopy: z.boolean(),
   aiStatus: z.enum(["none", "queued", "running", "done", "failed"]),
   aiError: z.string().nullable(),
   /** The fields whose current text the model wrote. */
@@ -106,6 +108,7 @@ export const LOT_DEFAULTS = {
   isApproved: false,
   renumberedFrom: null,
   origins: [],
+  isLibraryCopy: false,
   aiStatus: "none",
   aiError: null,
   aiFields: [],

@@ -46,6 +46,7 @@ export const lots = pgTable(
     sortKey: bigint({ mode: "number" }).notNull(),
     renumberedFrom: text(),
     origins: jsonb().$type<Lot["origins"]>().notNull().default([]),
+    isLibraryCopy: boolean().notNull().default(false),
     ...snapshotColumns,
     reserve: numeric(MONEY),
     consignerId: uuid().references(() => consigners.id, {

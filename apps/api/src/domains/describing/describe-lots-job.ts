@@ -24,7 +24,7 @@ import {
 
 export const SLOTS_PER_AUCTION = 3;
 /** After this long a slot yields its worker, so that other auctions get a turn. */
-const TIME_SLICE_MS = 5000;
+const TIME_SLICE_MS = 10_000;
 const UPLOAD_POLL_INTERVAL_MS = 1000;
 const PRERENDERED_LOT_COUNT = 2 * SLOTS_PER_AUCTION;
 
@@ -108,8 +108,9 @@ export const describeLotsJob: Job<WorkerSlot> = {
       // The previous lot is saved and the next one prepared while the model works.
       [lastOutcome] = await Promise.all([
         runRequest(context, request, pendingPrompt, signal),
-        saveProgress(database, slot, lastOutcome, request),
-        prerenderNextImages(context, slot),
+        saveProgress(database, slot, lastOutcome, request).then(() =>
+          prerenderNextImages(context, slot),
+        ),
       ]);
     }
     if (lastOutcome) await saveProgress(database, slot, lastOutcome);

@@ -38,7 +38,12 @@ async function createFixture() {
 test("copies get the next numbers, no approval and no consigner", async () => {
   const { api, input } = await createFixture();
   const { items } = await api.savedLot.copy({ ...input, copyCount: 2 });
-  const expected = { title: "Oak chair", isApproved: false, consignerId: null };
+  const expected = {
+    title: "Oak chair",
+    isApproved: false,
+    isLibraryCopy: true,
+    consignerId: null,
+  };
   expect(items).toMatchObject([
     { ...expected, lotNumber: "8" },
     { ...expected, lotNumber: "9" },

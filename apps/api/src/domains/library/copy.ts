@@ -29,6 +29,7 @@ export async function copyToAuction(
     ...snapshotSchema.parse(savedLot),
     id: lotId,
     auctionId,
+    isLibraryCopy: true,
   }));
   const copier = new ImageCopier(context);
   const newPhotos = copies.flatMap(({ photos, lotId }) =>

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { type GestureResponderEvent, Pressable, View } from "react-native";
 
-import { formatEstimate } from "@lotwright/core/money";
+import { formatAmount, formatEstimate } from "@lotwright/core/money";
 import { formatCount } from "@lotwright/core/text";
 import { LotStatusBadge } from "@/components/lots/lot-status-badge";
 import { LotTag } from "@/components/lots/lot-tag";
@@ -37,6 +37,10 @@ export const LotRow = memo(function LotRow({
 
   const title = lot.title || "Untitled lot";
   const photoCount = formatCount(photos.length, "photo");
+  const price =
+    lot.saleResult === "sold" && lot.hammerPrice
+      ? formatAmount(lot.hammerPrice, currency)
+      : formatEstimate(lot, currency);
   const isSelecting = isSelected !== undefined;
 
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
@@ -75,9 +79,7 @@ export const LotRow = memo(function LotRow({
             <Badge tone="warning" label={`Was ${lot.renumberedFrom}`} />
           )}
           <LotStatusBadge lot={lot} />
-          <Text variant="caption">
-            {formatEstimate(lot, currency) ?? photoCount}
-          </Text>
+          <Text variant="caption">{price ?? photoCount}</Text>
         </View>
       </View>
       <PresenceAvatars lotId={lotId} />

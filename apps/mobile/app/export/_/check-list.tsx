@@ -35,6 +35,7 @@ const CHECK_ICONS: Record<UploadCheckName, IconName> = {
   smallPhotos: "shrink",
   pendingPhotos: "cloud-upload",
   unreviewedText: "sparkles",
+  unreviewedCopy: "bookmark",
 };
 
 /** Formats "Lot 14", "Lots 14, 52 and 90" or "Lots 1, 2, 3, 4, 5 and 9 more". */

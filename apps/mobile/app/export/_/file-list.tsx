@@ -36,7 +36,7 @@ function DownloadItem({
   ...itemProps
 }: DownloadItemProps): ReactNode {
   const idleDetail = useIsOnline() ? detail : NEEDS_CONNECTION_MESSAGE;
-  const { startDownload, isPending, receivedBytes } = useDownload(
+  const { startDownload, stopDownload, isPending, receivedBytes } = useDownload(
     path,
     filename,
   );
@@ -45,11 +45,11 @@ function DownloadItem({
       {...itemProps}
       detail={
         receivedBytes > 0
-          ? `Downloading ${detail} · ${formatMegabytes(receivedBytes)} so far`
+          ? `${formatMegabytes(receivedBytes)} downloaded · Tap to stop`
           : idleDetail
       }
       trailing={isPending ? <ActivityIndicator /> : DOWNLOAD_ICON}
-      onPress={startDownload}
+      onPress={receivedBytes > 0 ? stopDownload : startDownload}
     />
   );
 }

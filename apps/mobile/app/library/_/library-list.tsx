@@ -83,7 +83,8 @@ function ItemGrid({
 
   const contentKey = [currentNode.id, sortOrder, query].join();
   const resetScroll = useEffectEvent((_contentKey: string) => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (listRef.current?.getAbsoluteLastScrollOffset())
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
     setLotLimit(PAGE_SIZE);
   });
   useEffect(() => resetScroll(contentKey), [contentKey]);

@@ -1,0 +1,1 @@
+ALTER TABLE "lots" ADD COLUMN "is_library_copy" boolean DEFAULT false NOT NULL;
