@@ -27,6 +27,7 @@ const records = [
 ];
 
 test.each([
+  ["auction/auction-1", "Sold 1"],
   ["auction/auction-1/consigners", "MIL · 1 lot · 1 sold for $50"],
   ["auction/auction-1/consigner/mil", "$45.00"],
   ["auction/auction-1/deleted", "30 days left"],

@@ -87,6 +87,14 @@ export type ImportPreview = z.infer<typeof previewSchema>;
 
 const permission = "auction.manage";
 
+/** The auction and number of the copy of the lot `lotId`. */
+const relistingSchema = z.object({
+  lotId: z.string(),
+  auctionTitle: z.string(),
+  lotNumber: z.string(),
+});
+export type Relisting = z.infer<typeof relistingSchema>;
+
 export const importContract = {
   listFeeds: defineRoute("GET", "/import-feeds", {
     permission,
@@ -145,6 +153,13 @@ export const importContract = {
   })
     .input(idInputSchema)
     .output(z.file()),
+
+  listRelistings: defineRoute("GET", "/auctions/{id}/relistings", {
+    permission: "lot.edit",
+    summary: "List where an auction's lots were relisted",
+  })
+    .input(idInputSchema)
+    .output(createListSchema(relistingSchema)),
 
   relistLots: defineRoute("POST", "/relistings", {
     permission: "lot.edit",

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { eq, inArray, sql } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 import { groupItems } from "@lotwright/core/collections";
 import {
@@ -11,14 +11,14 @@ import { compareLots, type Lot } from "@lotwright/core/entities/lot";
 import { createApiError } from "@lotwright/core/errors";
 import type { CompanyReader } from "@/api/db/company-reader";
 import type { CompanyWriter } from "@/api/db/company-writer";
-import { auctions } from "@/api/db/schema/auctions";
 import { consigners } from "@/api/db/schema/consigners";
-import { lots as lotsTable } from "@/api/db/schema/lots";
 import { photos } from "@/api/db/schema/photos";
 import { getWritableAuction } from "@/api/domains/auctions/writable-auction";
 import { assignNextLotNumbers } from "@/api/domains/lots/numbering";
 import { ImageCopier } from "@/api/images/image-copier";
 import type { MemberContext } from "@/api/procedures";
+
+import { listRelistings } from "./relistings";
 
 /** Maps each consigner id of `lots` to the target auction's consigner with the same code, created if missing. */
 async function copyConsigners(
@@ -70,28 +70,16 @@ async function excludeRelistedLots(
   reader: CompanyReader,
   lots: Lot[],
 ): Promise<Lot[]> {
-  const lotIds = sql.param(lots.map(lot => lot.id));
-  const copies = await reader.listRows(
-    "lot",
-    sql`jsonb_path_query_array(${lotsTable.origins}, '$[*].relistedLotId') ?| ${lotIds}::text[]`,
-  );
-  const liveAuctions = await reader.listRows(
-    "auction",
-    inArray(
-      auctions.id,
-      copies.map(copy => copy.auctionId),
-    ),
-  );
-  const relistedIds = new Set(
-    copies
-      .filter(copy => liveAuctions.some(({ id }) => id === copy.auctionId))
-      .flatMap(copy => copy.origins.map(origin => origin.relistedLotId)),
+  const relistings = await listRelistings(reader, lots);
+  const relistedIds = new Set(relistings.map(({ lotId }) => lotId));
+  const auctionTitles = new Set(
+    relistings.map(({ auctionTitle }) => auctionTitle),
   );
   const remainingLots = lots.filter(lot => !relistedIds.has(lot.id));
   if (remainingLots.length === 0)
     throw createApiError(
       "CONFLICT",
-      `Already relisted in ${liveAuctions.map(auction => auction.title).join(", ")}`,
+      `Already relisted in ${[...auctionTitles].join(", ")}`,
     );
   return remainingLots;
 }

@@ -6,11 +6,13 @@ import { PLATFORMS } from "@lotwright/core/platforms";
 import type { CompanyReader } from "@/api/db/company-reader";
 import { importReports } from "@/api/db/schema/imports";
 import { createCsvFile } from "@/api/domains/exports/csv-file";
+import { listAuctionLots } from "@/api/domains/lots/queries";
 import { memberProcedures } from "@/api/procedures";
 
 import { updateActiveImport } from "./import-job";
 import { previewImport, readImportInput } from "./prepare";
 import { relistLots } from "./relist";
+import { listRelistings } from "./relistings";
 import { getStagedImageFilename, stageFile } from "./staging";
 import { startImport } from "./start-import";
 
@@ -74,6 +76,16 @@ export const importRouter = {
     ]);
     return createCsvFile(csv, title, "import-errors.csv");
   }),
+
+  listRelistings: procedures.listRelistings.handler(
+    async ({ context: { reader }, input }) => ({
+      items: await listRelistings(
+        reader,
+        await listAuctionLots(reader, input.id),
+      ),
+      nextCursor: null,
+    }),
+  ),
 
   relistLots: procedures.relistLots.handler(async ({ context, input }) => ({
     items: await relistLots(context, input.lotIds, input.auctionId),

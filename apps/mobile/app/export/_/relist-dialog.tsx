@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
+import { isAuctionOpen } from "@lotwright/core/entities/auction";
 import type { Lot } from "@lotwright/core/entities/lot";
 import { formatCount } from "@lotwright/core/text";
 import { AuctionFormDialog } from "@/components/auctions/auction-form-dialog";
@@ -15,7 +16,7 @@ import { useIdempotentCommand } from "@/lib/api/use-idempotent-command";
 import { showToast } from "@/lib/toast";
 
 import { PagedLotList } from "./paged-lot-list";
-import { isRelistTarget, useRelistings } from "./use-relistings";
+import { useRelistings } from "./use-relistings";
 
 type RelistDialogProps = {
   sourceAuctionId: string;
@@ -126,7 +127,9 @@ export function RelistDialog({
         label="Relist in"
         value={auctionId}
         onChange={setAuctionId}
-        isOffered={auction => isRelistTarget(auction, sourceAuctionId)}
+        isOffered={auction =>
+          isAuctionOpen(auction) && auction.id !== sourceAuctionId
+        }
         extraAction={{
           icon: "plus",
           label: "New auction",

@@ -134,3 +134,14 @@ test("a lot can be relisted again after its copy's auction is deleted", async ()
   await api.auction.delete({ id: copy.auctionId });
   expect(await relistInNewAuction(lots)).toHaveLength(3);
 });
+
+test("an auction lists where its lots were relisted", async () => {
+  const { lots } = await importSale("Lot\n1\n2\n10");
+  await relistInNewAuction([lots[1]]);
+  const { items } = await api.importJob.listRelistings({
+    id: lots[1].auctionId,
+  });
+  expect(items).toEqual([
+    { lotId: lots[1].id, auctionTitle: "Next sale", lotNumber: "1" },
+  ]);
+});

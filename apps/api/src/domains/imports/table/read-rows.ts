@@ -6,15 +6,14 @@ import {
   type Encoding,
   MAX_IMPORT_ROWS,
 } from "@lotwright/core/imports/fields";
-import { createThreadTask } from "@/api/threads/thread-task";
 
 import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from "./headers";
-import type { Worksheet } from "./xlsx-thread";
+import { readWorkbook } from "./read-workbook";
 
 /** `rowNumber` is one-based, as a spreadsheet shows it. */
 export type TableRow = { rowNumber: number; cells: string[] };
 
-type FileContent = {
+export type FileContent = {
   rows: TableRow[];
   /** A workbook's non-empty sheets; `rows` are those of the first. Empty for a text file. */
   sheetNames: string[];
@@ -24,11 +23,6 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const DIALECT_SAMPLE_LENGTH = 64_000;
 const ZIP_SIGNATURE = "504b0304";
 const LEGACY_EXCEL_SIGNATURE = "d0cf11e0";
-
-const readWorkbook = createThreadTask<Uint8Array, Worksheet[]>(
-  new URL("./xlsx-thread.ts", import.meta.url),
-  1,
-);
 
 function hasContent({ cells }: TableRow): boolean {
   return cells.some(cell => cell.trim() !== "");

@@ -6,15 +6,22 @@ import {
 } from "@lotwright/core/imports/fields";
 import { CATALOG_FORMATS, type FormatName } from "@lotwright/core/platforms";
 import { formatCount } from "@lotwright/core/text";
+import { createThreadTask } from "@/api/threads/thread-task";
 
 import {
   countKnownHeaders,
   HEADER_SEARCH_ROW_COUNT,
   matchHeaders,
 } from "./headers";
-import { readRows, type TableRow } from "./read-rows";
+import type { TableRow } from "./read-rows";
+import type { RowsRequest, RowsResult } from "./rows-thread";
 
 const MAX_COLUMN_COUNT = 300;
+
+const readFileRows = createThreadTask<RowsRequest, RowsResult>(
+  new URL("./rows-thread.ts", import.meta.url),
+  1,
+);
 
 export type ImportTable = {
   formatName: FormatName;
@@ -54,7 +61,9 @@ export async function readTable(
     columns,
   }: Pick<ImportRequest, "platform" | "type" | "encoding" | "columns">,
 ): Promise<ImportTable> {
-  const { rows: allRows, sheetNames } = await readRows(bytes, encoding);
+  const result = await readFileRows({ bytes, encoding });
+  if ("problem" in result) throw createApiError("BAD_REQUEST", result.problem);
+  const { rows: allRows, sheetNames } = result;
   const headerIndex = findHeaderIndex(allRows);
   const rows = allRows.slice(headerIndex + 1);
   if (rows.length === 0)

@@ -1,6 +1,6 @@
 import readXlsxFile from "read-excel-file/node";
 
-export type Worksheet = { name: string; rows: string[][] };
+type Worksheet = { name: string; rows: string[][] };
 
 /** Excel displays 15 significant digits; further ones are floating-point noise. */
 const SIGNIFICANT_DIGITS = 15;
@@ -13,9 +13,7 @@ function formatCell(value: unknown): string {
 }
 
 /** Reads the non-empty sheets of an XLSX workbook as text. */
-export default async function readWorkbook(
-  bytes: Uint8Array,
-): Promise<Worksheet[]> {
+export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   const sheets = await readXlsxFile(Buffer.from(bytes));
   return sheets
     .filter(({ data }) => data.length > 0)
