@@ -8,9 +8,6 @@ export function LotStatusBadge({ lot }: { lot: Lot }): ReactNode {
   if (lot.aiStatus === "queued") return <Badge icon="clock" label="Queued" />;
   if (lot.aiStatus === "running")
     return <Badge tone="info" icon="loader" label="Describing" />;
-  if (lot.saleResult === "sold")
-    return <Badge tone="success" icon="gavel" label="Sold" />;
-  if (lot.saleResult === "unsold") return <Badge label="Unsold" />;
   if (lot.isApproved)
     return <Badge tone="success" icon="check" label="Approved" />;
   if (lot.aiStatus === "failed")

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { type GestureResponderEvent, Pressable, View } from "react-native";
 
+import type { Lot } from "@lotwright/core/entities/lot";
 import { formatAmount, formatEstimate } from "@lotwright/core/money";
 import { formatCount } from "@lotwright/core/text";
 import { LotStatusBadge } from "@/components/lots/lot-status-badge";
@@ -22,6 +23,14 @@ type LotRowProps = {
   onOpen: (lotId: string) => void;
   onSelect?: (lotId: string, isRange: boolean) => void;
 };
+
+/** After the sale, the result replaces the review status. */
+function RowBadge({ lot }: { lot: Lot }): ReactNode {
+  if (lot.saleResult === "sold")
+    return <Badge tone="success" icon="gavel" label="Sold" />;
+  if (lot.saleResult === "unsold") return <Badge label="Unsold" />;
+  return <LotStatusBadge lot={lot} />;
+}
 
 export const LotRow = memo(function LotRow({
   lotId,
@@ -78,7 +87,7 @@ export const LotRow = memo(function LotRow({
           {lot.renumberedFrom !== null && (
             <Badge tone="warning" label={`Was ${lot.renumberedFrom}`} />
           )}
-          <LotStatusBadge lot={lot} />
+          <RowBadge lot={lot} />
           <Text variant="caption">{price ?? photoCount}</Text>
         </View>
       </View>
