@@ -3,11 +3,10 @@ import { resolve } from "node:path";
 
 import type { ExpoConfig } from "expo/config";
 
+import APP_LINK_PATHS from "@lotwright/core/app-link-paths.json";
+
 const APPLICATION_ID = "com.lotwright.app";
 const BRAND_COLOR = "#0b3f84";
-
-/** The paths of mailed links. iOS reads the same list from the API's app-links.ts. */
-const APP_LINK_PATHS = ["/invite", "/reset-password"];
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 // A development build gets the URL from the bundler that it connects to.

@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import APP_LINK_PATHS from "@lotwright/core/app-link-paths.json" with {
+  type: "json",
+};
 import type { Settings } from "@/api/settings";
-
-/** The paths of mailed links. Android reads the same list from app.config.ts. */
-const APP_LINK_PATHS = ["/invite", "/reset-password"];
 
 /** Serves the files by which iOS and Android verify that the app may open this host's links. */
 export function createAppLinks({
